@@ -1,0 +1,65 @@
+//! The production router and jobs, with sample data and a clock handed in.
+
+mod database;
+mod status;
+
+use std::net::SocketAddr;
+use std::path::PathBuf;
+use std::time::Instant;
+
+use clap::Parser;
+use clearspell_server::clock::Clock;
+use clearspell_server::config::Config;
+use clearspell_server::jobs::JobRunner;
+use clearspell_server::state::AppState;
+use clearspell_server::{http, jobs, logging, server};
+use jiff::Timestamp;
+
+#[derive(Parser)]
+#[command(about)]
+struct Arguments {
+    /// The database is created if it does not exist
+    #[arg(long, env = "DATABASE_URL", hide_env_values = true)]
+    database_url: String,
+    #[arg(
+        long,
+        env = "CLEARSPELL_LISTEN_ADDRESS",
+        default_value = "127.0.0.1:8080"
+    )]
+    listen_address: SocketAddr,
+    /// Ingest the sources in this file instead of generating sample weather
+    #[arg(long, env = "CLEARSPELL_CONFIG_PATH")]
+    config_path: Option<PathBuf>,
+    /// Start the clock at this RFC 3339 instant
+    #[arg(long, env = "CLEARSPELL_DEV_NOW")]
+    now: Option<Timestamp>,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    logging::init_logging();
+    let arguments = Arguments::parse();
+    let pool = database::create_and_open_database(&arguments.database_url).await?;
+    let clock = arguments
+        .now
+        .map_or_else(Clock::system, create_replay_clock);
+
+    let sample_directory = tempfile::tempdir()?;
+    let config = match &arguments.config_path {
+        Some(config_path) => Config::from_file(config_path)?,
+        None => Config::from_toml(r#"data_directory = "data""#, sample_directory.path())?,
+    };
+    let state = AppState::new(config, pool, clock.clone())?;
+    let mut job_runner = JobRunner::new(&state, jobs::create_jobs(&state));
+    job_runner.run_all_once().await;
+
+    let status_router = status::create_status_router(clock, arguments.config_path.is_none());
+    let router = status_router.merge(http::create_router(state.clone()));
+    let listener = server::bind_listener(arguments.listen_address).await?;
+    Ok(server::run_server(listener, router, job_runner, state).await?)
+}
+
+fn create_replay_clock(start_time: Timestamp) -> Clock {
+    let started_at = Instant::now();
+    Clock::new(move || start_time + started_at.elapsed())
+}

@@ -1,0 +1,62 @@
+//! The operator's TOML file. Each feature module defines the type of its own section.
+
+use std::path::{Path, PathBuf};
+use std::{fs, io};
+
+use serde::Deserialize;
+
+use crate::sources::DownloadConfig;
+
+#[derive(Debug, thiserror::Error)]
+pub enum ConfigError {
+    #[error("cannot read the configuration file {path}")]
+    Read { path: PathBuf, source: io::Error },
+    #[error("invalid configuration")]
+    Parse(#[from] toml::de::Error),
+}
+
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Config {
+    pub data_directory: PathBuf,
+    #[serde(default)]
+    pub downloads: DownloadConfig,
+}
+
+impl Config {
+    pub fn from_file(path: &Path) -> Result<Self, ConfigError> {
+        let text = fs::read_to_string(path).map_err(|source| ConfigError::Read {
+            path: path.to_owned(),
+            source,
+        })?;
+        Self::from_toml(&text, path.parent().unwrap_or(Path::new(".")))
+    }
+
+    /// Parses `text` and resolves its relative paths against `base_directory`.
+    pub fn from_toml(text: &str, base_directory: &Path) -> Result<Self, ConfigError> {
+        let mut config: Self = toml::from_str(text)?;
+        config.data_directory = base_directory.join(&config.data_directory);
+        Ok(config)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::logging::format_error_chain;
+
+    #[test]
+    fn resolves_data_directory_against_the_base_directory() {
+        let config =
+            Config::from_toml(r#"data_directory = "data""#, Path::new("/etc/clearspell")).unwrap();
+
+        assert_eq!(config.data_directory, Path::new("/etc/clearspell/data"));
+    }
+
+    #[test]
+    fn names_an_unknown_key() {
+        let error = Config::from_toml(r#"data_dir = "data""#, Path::new(".")).unwrap_err();
+
+        assert!(format_error_chain(&error).contains("unknown field `data_dir`"));
+    }
+}

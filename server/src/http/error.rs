@@ -1,0 +1,90 @@
+use axum::Json;
+use axum::extract::rejection::QueryRejection;
+use axum::http::StatusCode;
+use axum::http::header::CONTENT_TYPE;
+use axum::response::{IntoResponse, Response};
+use serde::Serialize;
+use utoipa::{IntoResponses, ToSchema};
+
+use crate::logging::format_error_chain;
+
+/// Every failure of a request. Its message is sent to the client.
+#[derive(Debug, thiserror::Error)]
+pub enum ApiError {
+    #[error("{0}")]
+    BadRequest(String),
+    #[error("{0}")]
+    NotFound(String),
+    #[error("the route does not support the request method")]
+    MethodNotAllowed,
+    #[error("{0}")]
+    Unavailable(String),
+    #[error("the database is unavailable")]
+    Database(#[from] sqlx::Error),
+    #[error("internal server error")]
+    Internal(#[source] Box<dyn std::error::Error + Send + Sync>),
+}
+
+impl ApiError {
+    fn status_code(&self) -> StatusCode {
+        match self {
+            Self::BadRequest(_) => StatusCode::BAD_REQUEST,
+            Self::NotFound(_) => StatusCode::NOT_FOUND,
+            Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
+            Self::Unavailable(_) | Self::Database(_) => StatusCode::SERVICE_UNAVAILABLE,
+            Self::Internal(_) => StatusCode::INTERNAL_SERVER_ERROR,
+        }
+    }
+}
+
+impl From<QueryRejection> for ApiError {
+    fn from(rejection: QueryRejection) -> Self {
+        Self::BadRequest(rejection.body_text())
+    }
+}
+
+impl From<tokio::task::JoinError> for ApiError {
+    fn from(error: tokio::task::JoinError) -> Self {
+        Self::Internal(error.into())
+    }
+}
+
+/// An error response as defined by RFC 9457.
+#[derive(Serialize, ToSchema)]
+pub struct ProblemDetails {
+    /// The reason phrase of the status code.
+    title: String,
+    status: u16,
+    /// The cause, with the parameter and value where there is one.
+    detail: String,
+}
+
+/// Documents the error responses of a route: list it in `responses(...)`.
+#[derive(IntoResponses)]
+#[response(
+    status = "default",
+    description = "The request failed",
+    content_type = "application/problem+json"
+)]
+#[expect(dead_code, reason = "only its OpenAPI description is used")]
+pub struct ErrorResponses(ProblemDetails);
+
+impl IntoResponse for ApiError {
+    fn into_response(self) -> Response {
+        if matches!(self, Self::Database(_) | Self::Internal(_)) {
+            tracing::error!(error = format_error_chain(&self), "request failed");
+        }
+        let status = self.status_code();
+        let problem = ProblemDetails {
+            title: status.canonical_reason().unwrap_or_default().to_owned(),
+            status: status.as_u16(),
+            detail: self.to_string(),
+        };
+        (
+            status,
+            [(CONTENT_TYPE, "application/problem+json")],
+            Json(problem),
+        )
+            .into_response()
+    }
+}

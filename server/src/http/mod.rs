@@ -1,0 +1,41 @@
+//! The HTTP API: one file per resource, without domain logic.
+
+mod error;
+mod extract;
+mod geocode;
+mod health;
+mod middleware;
+
+use axum::Router;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use self::error::ApiError;
+use crate::state::AppState;
+
+#[derive(OpenApi)]
+#[openapi(
+    info(title = "Clearspell API"),
+    components(schemas(error::ProblemDetails))
+)]
+struct ApiDocument;
+
+fn create_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .routes(routes!(geocode::search_locations))
+        .routes(routes!(geocode::reverse_geocode))
+        .routes(routes!(health::get_health))
+}
+
+pub fn create_openapi() -> utoipa::openapi::OpenApi {
+    create_api_router().into_openapi()
+}
+
+pub fn create_router(state: AppState) -> Router {
+    let router = Router::from(create_api_router())
+        .fallback(async || ApiError::NotFound("no route matches the request path".to_owned()))
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .with_state(state);
+    middleware::apply_middleware(router)
+}

@@ -1,0 +1,42 @@
+//! The dependencies that handlers and jobs share.
+
+use std::sync::Arc;
+
+use sqlx::MySqlPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::sources::SourceClient;
+
+#[derive(Debug, thiserror::Error)]
+pub enum StateError {
+    #[error("cannot create the HTTP client")]
+    HttpClient(#[from] reqwest::Error),
+}
+
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    pub pool: MySqlPool,
+    pub clock: Clock,
+    pub source_client: SourceClient,
+    /// Cancelled when the process is asked to stop.
+    pub shutdown: CancellationToken,
+    /// Tasks that the process awaits after `shutdown` is cancelled.
+    pub tasks: TaskTracker,
+}
+
+impl AppState {
+    pub fn new(config: Config, pool: MySqlPool, clock: Clock) -> Result<Self, StateError> {
+        Ok(Self {
+            source_client: SourceClient::new(&config.downloads)?,
+            config: Arc::new(config),
+            pool,
+            clock,
+            shutdown: CancellationToken::new(),
+            tasks: TaskTracker::new(),
+        })
+    }
+}

@@ -1,0 +1,12 @@
+//! Integration tests through the router, with a real database. One binary keeps linking short.
+#![expect(
+    clippy::unwrap_used,
+    reason = "a failed set-up step should fail its test"
+)]
+
+mod geocode;
+mod health;
+mod jobs;
+mod routing;
+mod sources;
+mod support;
