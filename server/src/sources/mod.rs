@@ -1,5 +1,6 @@
 //! Bytes from the paths and URLs that the operator configures.
 
+mod bucket_listing;
 mod client;
 mod files;
 mod location;
@@ -10,6 +11,7 @@ use std::time::Duration;
 
 use reqwest::StatusCode;
 
+pub use bucket_listing::{BucketListingError, BucketObject, list_bucket_objects};
 pub use client::{ByteRange, DownloadConfig, SourceClient, Validators};
 pub use files::{list_files, read_file};
 pub use location::{SourceId, SourceLocation};

@@ -4,6 +4,7 @@
     reason = "a failed set-up step should fail its test"
 )]
 
+mod bucket_listing;
 mod geocode;
 mod health;
 mod jobs;
