@@ -5,6 +5,7 @@ pub mod config;
 pub mod coordinates;
 pub mod database;
 pub mod geocoder;
+pub mod grid;
 pub mod http;
 pub mod jobs;
 pub mod logging;

@@ -1,0 +1,8 @@
+//! Checks against real files from weather agencies, found through `CLEARSPELL_SAMPLES_DIRECTORY`.
+#![expect(
+    clippy::unwrap_used,
+    reason = "a failed set-up step should fail its test"
+)]
+
+mod models;
+mod support;
