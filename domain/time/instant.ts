@@ -1,0 +1,12 @@
+/** Unix time in milliseconds. */
+export type Instant = number;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface TimeRange {
+  start: Instant;
+  /** Exclusive. */
+  end: Instant;
+}
