@@ -1,0 +1,24 @@
+import {randomUUID} from 'expo-crypto';
+
+import {createDatabase} from 'database/createDatabase';
+import {expoSecureStorage} from 'device/expoSecureStorage';
+import {openExpoSqliteDriver} from 'device/expoSqliteDriver';
+import {createNetInfoConnectivity} from 'device/netInfoConnectivity';
+import {readRegionSettings} from 'device/regionSettings';
+import {createSystemClock} from 'device/systemClock';
+import {createHttpForecastSource} from 'network/httpForecastSource';
+import {createHttpGeocoder} from 'network/httpGeocoder';
+import {ServerClient} from 'network/serverClient';
+import {Services} from 'services';
+
+/** The real implementations: the phone's modules and the server behind `client`. */
+export const createServices = (client: ServerClient): Services => ({
+  clock: createSystemClock(),
+  connectivity: createNetInfoConnectivity(),
+  createUuid: randomUUID,
+  database: createDatabase(openExpoSqliteDriver),
+  forecastSource: createHttpForecastSource(client),
+  geocoder: createHttpGeocoder(client),
+  regionSettings: readRegionSettings(),
+  secureStorage: expoSecureStorage,
+});

@@ -1,0 +1,13 @@
+import {insertRow, parseValidRows} from 'database/rows';
+import {Provider, providerSchema} from 'domain/provider';
+import {SqlExecutor} from 'services/Database';
+
+export const listProviders = async (executor: SqlExecutor): Promise<Provider[]> =>
+  parseValidRows(providerSchema, await executor.queryRows('SELECT * FROM provider ORDER BY "order"'));
+
+export const replaceProviders = async (transaction: SqlExecutor, providers: Provider[]): Promise<void> => {
+  await transaction.runStatement('DELETE FROM provider');
+  for (const [order, {id, name, attribution}] of providers.entries()) {
+    await insertRow(transaction, 'provider', {id, name, attribution, order});
+  }
+};

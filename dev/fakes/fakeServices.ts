@@ -1,0 +1,52 @@
+import {randomUUID} from 'node:crypto';
+
+import {invariant} from 'es-toolkit';
+
+import {createDatabase} from 'database/createDatabase';
+import {listLocations} from 'database/locationRepository';
+import {createFakeClock, FakeClock} from 'dev/fakes/fakeClock';
+import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivity';
+import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
+import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
+import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
+import {Location} from 'domain/location';
+import {Instant} from 'domain/time/instant';
+import {METRIC_UNITS} from 'domain/units';
+import {Services} from 'services';
+import {SqlExecutor} from 'services/Database';
+import {addLocation} from 'store/locationsApi';
+import {GeocodeResult} from 'types/generated';
+
+/** Monday, 06:20 in Lisbon. */
+export const FAKE_START_TIME = Date.parse('2026-06-01T05:20:00Z');
+
+export interface FakeServices extends Services {
+  clock: FakeClock;
+  connectivity: FakeConnectivity;
+  forecastSource: FakeForecastSource;
+  secureStorage: FakeSecureStorage;
+}
+
+/** A fake of every service and a real SQLite database, for tests and benchmarks under Node. */
+export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_START_TIME): FakeServices => {
+  const clock = createFakeClock(now);
+  const connectivity = createFakeConnectivity();
+  return {
+    clock,
+    connectivity,
+    createUuid: () => randomUUID(),
+    database: createDatabase(() => Promise.resolve(driver)),
+    forecastSource: createFakeForecastSource(clock, connectivity),
+    geocoder: createFakeGeocoder(connectivity),
+    regionSettings: {languageTag: 'en-GB', units: METRIC_UNITS, uses24HourClock: true},
+    secureStorage: createFakeSecureStorage(),
+  };
+};
+
+/** Saves and selects a location with the default dashboard, as the search screen does. */
+export const saveLocation = async (services: Services, town: GeocodeResult & {isCurrent?: boolean} = TOWNS.lisbon): Promise<Location> => {
+  await services.database.runTransaction(transaction => addLocation(transaction, {isCurrent: false, ...town}, services));
+  const location = (await listLocations(services.database)).at(-1);
+  invariant(location, 'addLocation saved no location');
+  return location;
+};

@@ -1,0 +1,9 @@
+import {Units} from 'domain/units';
+
+/** The phone's regional preferences. */
+export interface RegionSettings {
+  /** BCP 47, for example "pt-PT". */
+  languageTag: string;
+  units: Units;
+  uses24HourClock: boolean;
+}

@@ -1,0 +1,19 @@
+import {Clock} from 'services/Clock';
+import {Connectivity} from 'services/Connectivity';
+import {Database} from 'services/Database';
+import {ForecastSource} from 'services/ForecastSource';
+import {Geocoder} from 'services/Geocoder';
+import {RegionSettings} from 'services/RegionSettings';
+import {SecureStorage} from 'services/SecureStorage';
+
+/** Everything outside the app's own code. An entry point creates the implementations and hands them to `App`. */
+export interface Services {
+  clock: Clock;
+  connectivity: Connectivity;
+  createUuid: () => string;
+  database: Database;
+  forecastSource: ForecastSource;
+  geocoder: Geocoder;
+  regionSettings: RegionSettings;
+  secureStorage: SecureStorage;
+}
