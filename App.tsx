@@ -1,0 +1,37 @@
+import {FC, useMemo} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+
+import {StartupGate} from 'components/app/StartupGate';
+import {ThemeProvider} from 'components/app/ThemeProvider';
+import {Toast} from 'components/app/Toast';
+import {RootNavigator} from 'components/navigation/RootNavigator';
+import {ServicesContext} from 'hooks/useServices';
+import {Services} from 'services';
+import {createStore} from 'store/createStore';
+
+interface AppProps {
+  services: Services;
+}
+
+export const App: FC<AppProps> = ({services}) => {
+  const store = useMemo(() => createStore(services), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <StartupGate>
+                <RootNavigator />
+              </StartupGate>
+              <Toast />
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+};

@@ -1,0 +1,44 @@
+import {FC, PropsWithChildren} from 'react';
+import {Dialog, Portal} from 'react-native-paper';
+
+import {Button} from 'components/content/Button';
+import {Column, Row} from 'components/core/Stack';
+import {Text} from 'components/text/Text';
+
+interface ConfirmDialogProps extends PropsWithChildren {
+  title: string;
+  description?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => unknown;
+  onCancel: () => void;
+}
+
+/** A dialog that is open while it is mounted. */
+export const ConfirmDialog: FC<ConfirmDialogProps> = ({
+  title,
+  description,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+  children,
+}) => (
+  <Portal>
+    <Dialog visible onDismiss={onCancel}>
+      <Column gap={12} paddingHorizontal={24}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {description !== undefined && <Text color="textSecondary">{description}</Text>}
+        {children}
+      </Column>
+      <Row gap={8} justify="flex-end" padding={16} wrap>
+        <Button variant="text" label={cancelLabel} onPress={onCancel} />
+        <Button variant={isDestructive ? 'destructive' : 'text'} label={confirmLabel} onPress={onConfirm} />
+      </Row>
+    </Dialog>
+  </Portal>
+);

@@ -1,0 +1,36 @@
+import {BottomTabNavigationOptions, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {FC} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Icon, IconName} from 'components/core/Icon';
+import {DashboardScreen} from 'components/screens/DashboardScreen';
+import {useTheme} from 'hooks/useTheme';
+import {TabRoutes} from 'routes';
+import {FONT_FAMILIES, TEXT_VARIANTS} from 'theme/typography';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const createTabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({focused}) => <Icon name={icon} color={focused ? 'primary' : 'textSecondary'} />,
+});
+
+export const TabNavigator: FC = () => {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: {fontFamily: FONT_FAMILIES.bold, fontWeight: 'normal', fontSize: TEXT_VARIANTS.caption.fontSize},
+        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+      }}>
+      <Tabs.Screen name="dashboard" component={DashboardScreen} options={createTabOptions('Dashboard', 'weather-partly-cloudy')} />
+    </Tabs.Navigator>
+  );
+};

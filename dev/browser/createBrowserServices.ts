@@ -1,0 +1,7 @@
+import {browserSecureStorage} from 'dev/browser/browserSecureStorage';
+import {Services} from 'services';
+
+/** Stand-ins for the phone's modules that do not work in the browser preview. */
+export const createBrowserServices = (): Partial<Services> => ({
+  secureStorage: browserSecureStorage,
+});

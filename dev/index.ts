@@ -1,0 +1,9 @@
+import {registerRootComponent} from 'expo';
+import {createElement} from 'react';
+
+import {App} from 'App';
+import {createDevServices} from 'dev/createDevServices';
+
+const services = createDevServices();
+
+registerRootComponent(() => createElement(App, {services}));
