@@ -1,13 +1,18 @@
 import {NavigatorScreenParams} from '@react-navigation/native';
 import {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import {DetailVariable} from 'domain/detailVariable';
+
 export type TabRoutes = {
   dashboard: undefined;
+  more: undefined;
 };
 
 export type RootRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   locationSearch: undefined;
+  detail: {variable: DetailVariable};
+  settings: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

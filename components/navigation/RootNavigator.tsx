@@ -4,6 +4,7 @@ import {FC, useMemo} from 'react';
 
 import {TabNavigator} from 'components/navigation/TabNavigator';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
+import {SettingsScreen} from 'components/screens/SettingsScreen';
 import {useTheme} from 'hooks/useTheme';
 import {RootRoutes} from 'routes';
 import {useGetSelectedDashboardQuery} from 'store/dashboardsApi';
@@ -22,6 +23,7 @@ export const RootNavigator: FC = () => {
         {hasLocation && (
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
+            <Stack.Screen name="settings" component={SettingsScreen} />
           </Stack.Group>
         )}
         {/* The changed key removes the search screen from the stack when the first location is saved. */}

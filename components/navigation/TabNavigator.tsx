@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, IconName} from 'components/core/Icon';
 import {DashboardScreen} from 'components/screens/DashboardScreen';
+import {MoreScreen} from 'components/screens/MoreScreen';
 import {useTheme} from 'hooks/useTheme';
 import {TabRoutes} from 'routes';
 import {FONT_FAMILIES, TEXT_VARIANTS} from 'theme/typography';
@@ -31,6 +32,7 @@ export const TabNavigator: FC = () => {
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
       <Tabs.Screen name="dashboard" component={DashboardScreen} options={createTabOptions('Dashboard', 'weather-partly-cloudy')} />
+      <Tabs.Screen name="more" component={MoreScreen} options={createTabOptions('More', 'dots-horizontal-circle-outline')} />
     </Tabs.Navigator>
   );
 };
