@@ -3,9 +3,11 @@
 use std::path::{Path, PathBuf};
 use std::{fs, io};
 
+use itertools::Itertools;
 use serde::Deserialize;
 
-use crate::sources::DownloadConfig;
+use crate::forecast::ProviderConfig;
+use crate::sources::{DownloadConfig, SourceId};
 
 #[derive(Debug, thiserror::Error)]
 pub enum ConfigError {
@@ -13,6 +15,8 @@ pub enum ConfigError {
     Read { path: PathBuf, source: io::Error },
     #[error("invalid configuration")]
     Parse(#[from] toml::de::Error),
+    #[error("more than one [[{section}]] table has the id {id}")]
+    DuplicateId { section: &'static str, id: SourceId },
 }
 
 #[derive(Debug, Deserialize)]
@@ -21,6 +25,8 @@ pub struct Config {
     pub data_directory: PathBuf,
     #[serde(default)]
     pub downloads: DownloadConfig,
+    #[serde(default)]
+    pub providers: Vec<ProviderConfig>,
 }
 
 impl Config {
@@ -36,7 +42,24 @@ impl Config {
     pub fn from_toml(text: &str, base_directory: &Path) -> Result<Self, ConfigError> {
         let mut config: Self = toml::from_str(text)?;
         config.data_directory = base_directory.join(&config.data_directory);
+        validate_unique_ids(
+            "providers",
+            config.providers.iter().map(|provider| &provider.id),
+        )?;
+        for provider in &mut config.providers {
+            provider.resolve_path(base_directory);
+        }
         Ok(config)
+    }
+}
+
+fn validate_unique_ids<'a>(
+    section: &'static str,
+    ids: impl Iterator<Item = &'a SourceId>,
+) -> Result<(), ConfigError> {
+    match ids.duplicates().next().cloned() {
+        Some(id) => Err(ConfigError::DuplicateId { section, id }),
+        None => Ok(()),
     }
 }
 
@@ -51,6 +74,22 @@ mod tests {
             Config::from_toml(r#"data_directory = "data""#, Path::new("/etc/clearspell")).unwrap();
 
         assert_eq!(config.data_directory, Path::new("/etc/clearspell/data"));
+    }
+
+    #[test]
+    fn rejects_duplicate_provider_ids() {
+        let providers = "[[providers]]\nid = 'gfs'\nname = 'GFS'\npath = 'gfs'\n".repeat(2);
+
+        let error = Config::from_toml(
+            &format!("data_directory = 'data'\n{providers}"),
+            Path::new("."),
+        )
+        .unwrap_err();
+
+        assert_eq!(
+            error.to_string(),
+            "more than one [[providers]] table has the id gfs"
+        );
     }
 
     #[test]

@@ -4,6 +4,7 @@ pub mod clock;
 pub mod config;
 pub mod coordinates;
 pub mod database;
+pub mod forecast;
 pub mod geocoder;
 pub mod grid;
 pub mod http;

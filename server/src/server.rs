@@ -44,6 +44,7 @@ pub async fn run_server(
 ) -> Result<(), ServerError> {
     // Build the search index now instead of during the first search.
     tokio::task::spawn_blocking(Gazetteer::embedded);
+    state.providers.mark_as_serving();
     let mut scheduler = job_runner.start_scheduler().await?;
 
     tracing::info!("listening on {}", listener.local_addr()?);

@@ -8,6 +8,7 @@ use tokio_util::task::TaskTracker;
 
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::forecast::Providers;
 use crate::sources::SourceClient;
 
 #[derive(Debug, thiserror::Error)]
@@ -22,6 +23,7 @@ pub struct AppState {
     pub pool: MySqlPool,
     pub clock: Clock,
     pub source_client: SourceClient,
+    pub providers: Arc<Providers>,
     /// Cancelled when the process is asked to stop.
     pub shutdown: CancellationToken,
     /// Tasks that the process awaits after `shutdown` is cancelled.
@@ -32,6 +34,7 @@ impl AppState {
     pub fn new(config: Config, pool: MySqlPool, clock: Clock) -> Result<Self, StateError> {
         Ok(Self {
             source_client: SourceClient::new(&config.downloads)?,
+            providers: Arc::new(Providers::open(&config.providers, &config.data_directory)),
             config: Arc::new(config),
             pool,
             clock,

@@ -1,19 +1,23 @@
 //! The production router and jobs, with sample data and a clock handed in.
 
 mod database;
+mod sample_runs;
+mod sample_weather;
 mod status;
 
 use std::net::SocketAddr;
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 use std::time::Instant;
 
 use clap::Parser;
 use clearspell_server::clock::Clock;
 use clearspell_server::config::Config;
-use clearspell_server::jobs::JobRunner;
+use clearspell_server::jobs::{Job, JobRunner};
 use clearspell_server::state::AppState;
 use clearspell_server::{http, jobs, logging, server};
 use jiff::Timestamp;
+
+use crate::sample_runs::SampleRunJob;
 
 #[derive(Parser)]
 #[command(about)]
@@ -47,16 +51,42 @@ async fn main() -> anyhow::Result<()> {
     let sample_directory = tempfile::tempdir()?;
     let config = match &arguments.config_path {
         Some(config_path) => Config::from_file(config_path)?,
-        None => Config::from_toml(r#"data_directory = "data""#, sample_directory.path())?,
+        None => create_sample_config(sample_directory.path())?,
     };
     let state = AppState::new(config, pool, clock.clone())?;
-    let mut job_runner = JobRunner::new(&state, jobs::create_jobs(&state));
+    let mut all_jobs = match &arguments.config_path {
+        Some(_) => Vec::new(),
+        None => create_sample_jobs(&state, sample_directory.path()).await?,
+    };
+    all_jobs.extend(jobs::create_jobs(&state));
+    let mut job_runner = JobRunner::new(&state, all_jobs);
     job_runner.run_all_once().await;
 
     let status_router = status::create_status_router(clock, arguments.config_path.is_none());
     let router = status_router.merge(http::create_router(state.clone()));
     let listener = server::bind_listener(arguments.listen_address).await?;
     Ok(server::run_server(listener, router, job_runner, state).await?)
+}
+
+fn create_sample_config(sample_directory: &Path) -> anyhow::Result<Config> {
+    let text = format!(
+        "data_directory = 'data'\n{}",
+        sample_runs::create_provider_config()
+    );
+    Ok(Config::from_toml(&text, sample_directory)?)
+}
+
+/// The jobs that write the sample files. They run before the production jobs that read those files.
+async fn create_sample_jobs(
+    state: &AppState,
+    sample_directory: &Path,
+) -> anyhow::Result<Vec<Box<dyn Job>>> {
+    let run_job = SampleRunJob::new(sample_directory, state.clock.clone());
+    run_job
+        .ingest_history(state)
+        .await
+        .map_err(anyhow::Error::from_boxed)?;
+    Ok(vec![Box::new(run_job)])
 }
 
 fn create_replay_clock(start_time: Timestamp) -> Clock {

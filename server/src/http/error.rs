@@ -15,6 +15,12 @@ pub enum ApiError {
     BadRequest(String),
     #[error("{0}")]
     NotFound(String),
+    #[error("provider must be an id from /providers, got {0:?}")]
+    UnknownProvider(String),
+    #[error("{0}")]
+    OutsideCoverage(String),
+    #[error("provider {0} has no run yet: the forecast is being prepared")]
+    ForecastPending(String),
     #[error("the route does not support the request method")]
     MethodNotAllowed,
     #[error("{0}")]
@@ -29,10 +35,23 @@ impl ApiError {
     fn status_code(&self) -> StatusCode {
         match self {
             Self::BadRequest(_) => StatusCode::BAD_REQUEST,
-            Self::NotFound(_) => StatusCode::NOT_FOUND,
+            Self::NotFound(_) | Self::UnknownProvider(_) | Self::OutsideCoverage(_) => {
+                StatusCode::NOT_FOUND
+            }
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
-            Self::Unavailable(_) | Self::Database(_) => StatusCode::SERVICE_UNAVAILABLE,
+            Self::Unavailable(_) | Self::ForecastPending(_) | Self::Database(_) => {
+                StatusCode::SERVICE_UNAVAILABLE
+            }
             Self::Internal(_) => StatusCode::INTERNAL_SERVER_ERROR,
+        }
+    }
+
+    fn problem_code(&self) -> Option<&'static str> {
+        match self {
+            Self::UnknownProvider(_) => Some("unknown_provider"),
+            Self::OutsideCoverage(_) => Some("outside_coverage"),
+            Self::ForecastPending(_) => Some("forecast_pending"),
+            _ => None,
         }
     }
 }
@@ -57,6 +76,10 @@ pub struct ProblemDetails {
     status: u16,
     /// The cause, with the parameter and value where there is one.
     detail: String,
+    /// Identifies a cause that clients handle: `unknown_provider`, `outside_coverage` or `forecast_pending`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    code: Option<&'static str>,
 }
 
 /// Documents the error responses of a route: list it in `responses(...)`.
@@ -79,6 +102,7 @@ impl IntoResponse for ApiError {
             title: status.canonical_reason().unwrap_or_default().to_owned(),
             status: status.as_u16(),
             detail: self.to_string(),
+            code: self.problem_code(),
         };
         (
             status,

@@ -2,9 +2,11 @@
 
 mod error;
 mod extract;
+mod forecast;
 mod geocode;
 mod health;
 mod middleware;
+mod providers;
 
 use axum::Router;
 use utoipa::OpenApi;
@@ -23,6 +25,8 @@ struct ApiDocument;
 
 fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .routes(routes!(forecast::get_forecast))
+        .routes(routes!(providers::list_providers))
         .routes(routes!(geocode::search_locations))
         .routes(routes!(geocode::reverse_geocode))
         .routes(routes!(health::get_health))

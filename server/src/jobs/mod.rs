@@ -9,6 +9,7 @@ use futures::future::BoxFuture;
 
 pub use runner::JobRunner;
 
+use crate::forecast::create_forecast_jobs;
 use crate::state::AppState;
 
 pub type JobError = Box<dyn std::error::Error + Send + Sync>;
@@ -37,6 +38,6 @@ pub trait Job: Send + Sync {
 
 /// The jobs that the configuration asks for, in the order in which `ingest` runs them.
 /// Creating a job must be cheap and do no I/O: `/health` calls this to list them.
-pub fn create_jobs(_state: &AppState) -> Vec<Box<dyn Job>> {
-    Vec::new()
+pub fn create_jobs(state: &AppState) -> Vec<Box<dyn Job>> {
+    create_forecast_jobs(state)
 }

@@ -243,6 +243,6 @@ fn create_request_error(url: &Url, error: reqwest::Error) -> SourceError {
 }
 
 /// Omits credentials and the query string, because `/health` publishes error messages.
-fn redact_url(url: &Url) -> String {
+pub fn redact_url(url: &Url) -> String {
     format!("{}{}", url.origin().ascii_serialization(), url.path())
 }
