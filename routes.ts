@@ -10,6 +10,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  locationList: undefined;
   locationSearch: undefined;
   detail: {variable: DetailVariable};
   settings: undefined;

@@ -45,3 +45,7 @@ export const getCondition = (weatherCode: number | null, isDaytime: boolean): Co
   }
   return {kind: condition.kind, label: isDaytime ? (condition.daytimeLabel ?? condition.label) : condition.label};
 };
+
+const DRY_KINDS: ConditionKind[] = ['clear', 'partlyCloudy', 'overcast', 'fog'];
+
+export const isPrecipitation = (condition: Condition | null): boolean => condition !== null && !DRY_KINDS.includes(condition.kind);

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {FC, useMemo} from 'react';
 
 import {TabNavigator} from 'components/navigation/TabNavigator';
+import {LocationListScreen} from 'components/screens/LocationListScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
 import {useTheme} from 'hooks/useTheme';
@@ -23,6 +24,7 @@ export const RootNavigator: FC = () => {
         {hasLocation && (
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
+            <Stack.Screen name="locationList" component={LocationListScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
           </Stack.Group>
         )}

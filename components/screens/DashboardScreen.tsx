@@ -2,32 +2,32 @@ import {FC} from 'react';
 
 import {Disclaimer} from 'components/content/Disclaimer';
 import {Screen, ScreenScrollView} from 'components/content/Screen';
+import {DashboardCard} from 'components/dashboard/DashboardCard';
 import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {ForecastStatus} from 'components/forecast/ForecastStatus';
-import {Text} from 'components/text/Text';
-import {findHourAt} from 'domain/forecast';
-import {formatQuantity} from 'domain/units';
+import {LocationButton} from 'components/locations/LocationButton';
 import {useForecast} from 'hooks/useForecast';
-import {useNow} from 'hooks/useNow';
-import {useSelectedLocation} from 'hooks/useSelectedDashboard';
-import {useUnits} from 'hooks/useUnits';
+import {useSelectedDashboard} from 'hooks/useSelectedDashboard';
 
 export const DashboardScreen: FC = () => {
-  const location = useSelectedLocation();
+  const {location, cards} = useSelectedDashboard();
   const forecastResult = useForecast(location);
-  const units = useUnits();
-  const now = useNow();
-  const {forecast} = forecastResult;
+  const {forecast, forecasts} = forecastResult;
 
   return (
     <Screen>
       <ScreenScrollView>
-        <Text role="heading" variant="title">
-          {location.name}
-        </Text>
+        <LocationButton />
         <ForecastBanner location={location} />
         {forecast ? (
-          <Text variant="hero">{formatQuantity(findHourAt(forecast, now)?.temp ?? null, 'temp', units)}</Text>
+          cards.map(card => (
+            <DashboardCard
+              key={card.id}
+              card={card}
+              location={location}
+              forecast={forecasts.find(({provider}) => provider === card.options.provider) ?? forecast}
+            />
+          ))
         ) : (
           <ForecastStatus result={forecastResult} />
         )}

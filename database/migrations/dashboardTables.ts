@@ -7,6 +7,7 @@ export const CREATE_DASHBOARD_TABLES = `
     timezone TEXT NOT NULL,
     elevation REAL,
     isCurrent INTEGER NOT NULL,
+    nearestTown TEXT,
     "order" INTEGER NOT NULL,
     stationId TEXT REFERENCES station (id) ON DELETE SET NULL,
     createdAt INTEGER NOT NULL

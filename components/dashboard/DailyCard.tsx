@@ -1,0 +1,90 @@
+import {compact} from 'es-toolkit';
+import {FC, Fragment} from 'react';
+import {Divider} from 'react-native-paper';
+
+import {Panel, PanelHeader} from 'components/content/Panel';
+import {Column, Row} from 'components/core/Stack';
+import {CardProps} from 'components/dashboard/CardProps';
+import {formatRainChance, RainChance} from 'components/dashboard/RainChance';
+import {TemperatureRangeBar} from 'components/forecast/TemperatureRangeBar';
+import {WeatherIcon} from 'components/forecast/WeatherIcon';
+import {Text} from 'components/text/Text';
+import {getCondition} from 'domain/condition';
+import {findHourAt, ForecastDay} from 'domain/forecast';
+import {getLocalDate, LocalDate} from 'domain/time/localDate';
+import {formatWeekday} from 'domain/time/timeFormatter';
+import {formatQuantity} from 'domain/units';
+import {useFontScale} from 'hooks/useFontScale';
+import {useNow} from 'hooks/useNow';
+import {useUnits} from 'hooks/useUnits';
+
+const MAX_DAY_COUNT = 14;
+
+interface DailyRowProps {
+  day: ForecastDay;
+  days: ForecastDay[];
+  today: LocalDate;
+  currentTemp: number | null;
+}
+
+const DailyRow: FC<DailyRowProps> = ({day, days, today, currentTemp}) => {
+  const units = useUnits();
+  const fontScale = useFontScale();
+  const isToday = day.date === today;
+  const label = isToday ? 'Today' : `${formatWeekday(day.date)} ${Number(day.date.slice(-2))}`;
+  const low = formatQuantity(day.tempMin, 'temp', units);
+  const high = formatQuantity(day.tempMax, 'temp', units);
+  const values = [
+    getCondition(day.weatherCode, true)?.label,
+    `low ${low}`,
+    `high ${high}`,
+    `rain chance ${formatRainChance(day.rainProb)}`,
+  ];
+
+  return (
+    <Row
+      accessible
+      aria-label={`${label}: ${compact(values).join(', ')}`}
+      paddingVertical={4}
+      wrap
+      style={{minHeight: 38, alignContent: 'center'}}>
+      <Row gap={4}>
+        <Text variant="label" weight="bold" style={{width: 54 * fontScale}}>
+          {label}
+        </Text>
+        <WeatherIcon weatherCode={day.weatherCode} />
+        <RainChance rainProb={day.rainProb} style={{width: 38 * fontScale}} />
+      </Row>
+      <Row gap={8} style={{flexGrow: 1, flexBasis: 115 * fontScale}}>
+        <Text color="textSecondary" align="right" style={{width: 36 * fontScale}}>
+          {low}
+        </Text>
+        <TemperatureRangeBar day={day} days={days} currentTemp={isToday ? currentTemp : null} />
+        <Text weight="bold" align="right" style={{width: 36 * fontScale}}>
+          {high}
+        </Text>
+      </Row>
+    </Row>
+  );
+};
+
+export const DailyCard: FC<CardProps> = ({location, forecast}) => {
+  const now = useNow();
+  const today = getLocalDate(now, location.timezone);
+  const days = forecast.daily.filter(({date}) => date >= today).slice(0, MAX_DAY_COUNT);
+  const currentTemp = findHourAt(forecast, now)?.temp ?? null;
+
+  return (
+    <Panel style={{paddingBottom: 8}}>
+      <PanelHeader title="Daily" detail={days.length === 1 ? '1 day' : `${days.length} days`} />
+      <Column>
+        {days.map((day, index) => (
+          <Fragment key={day.date}>
+            {index > 0 && <Divider />}
+            <DailyRow day={day} days={days} today={today} currentTemp={currentTemp} />
+          </Fragment>
+        ))}
+      </Column>
+    </Panel>
+  );
+};

@@ -1,0 +1,55 @@
+import {FC} from 'react';
+
+import {IconName} from 'components/core/Icon';
+import {CardProps} from 'components/dashboard/CardProps';
+import {CurrentCard} from 'components/dashboard/CurrentCard';
+import {DailyCard} from 'components/dashboard/DailyCard';
+import {HourlyCard} from 'components/dashboard/HourlyCard';
+import {SummaryCard} from 'components/dashboard/SummaryCard';
+import {Card, CardType} from 'domain/card';
+
+interface CardDefinition {
+  title: string;
+  /** One line in the Card Editor's catalogue. */
+  description: string;
+  icon: IconName;
+  /** Draws its own `Panel`, unless `isHero` is set. It may render nothing. */
+  Component: FC<CardProps>;
+  /** The options that the Card Editor offers. A card with options can be added more than once. */
+  optionNames: (keyof Card['options'])[];
+  /** Drawn directly on the background at the top of the dashboard, and given a panel at any other position. */
+  isHero?: boolean;
+}
+
+export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
+  current: {
+    title: 'Current weather',
+    description: 'Temperature, wind, humidity, UV and pressure',
+    icon: 'thermometer',
+    Component: CurrentCard,
+    optionNames: [],
+    isHero: true,
+  },
+  summary: {
+    title: 'Summary',
+    description: 'The next 24 hours in a sentence',
+    icon: 'text-short',
+    Component: SummaryCard,
+    optionNames: [],
+    isHero: true,
+  },
+  hourly: {
+    title: 'Hourly',
+    description: 'Temperature and rain chance for 24 hours',
+    icon: 'clock-outline',
+    Component: HourlyCard,
+    optionNames: ['provider'],
+  },
+  daily: {
+    title: 'Daily',
+    description: 'Highs, lows and rain chance for 14 days',
+    icon: 'calendar-blank-outline',
+    Component: DailyCard,
+    optionNames: ['provider'],
+  },
+};

@@ -1,0 +1,17 @@
+import {FC, PropsWithChildren} from 'react';
+
+import {ThemeContext, useTheme} from 'hooks/useTheme';
+import {DARK_THEME, Theme} from 'theme/themes';
+
+const {onSky} = DARK_THEME.colors;
+const SKY_THEME: Theme = {...DARK_THEME, colors: {...DARK_THEME.colors, text: onSky, textSecondary: onSky, primary: onSky}};
+
+interface SkyThemeProps extends PropsWithChildren {
+  isEnabled?: boolean;
+}
+
+/** Makes the text and icons of its children white, for use over a sky or a darkened photo. */
+export const SkyTheme: FC<SkyThemeProps> = ({isEnabled = true, children}) => {
+  const theme = useTheme();
+  return <ThemeContext value={isEnabled ? SKY_THEME : theme}>{children}</ThemeContext>;
+};
