@@ -1,9 +1,9 @@
 import {registerRootComponent} from 'expo';
-import {createElement} from 'react';
+import {createElement, Suspense} from 'react';
 
-import {App} from 'App';
-import {createDevServices} from 'dev/createDevServices';
+import {createDevEnvironment} from 'dev/createDevEnvironment';
+import {DevApp} from 'dev/DevApp';
 
-const services = createDevServices();
+const environment = createDevEnvironment();
 
-registerRootComponent(() => createElement(App, {services}));
+registerRootComponent(() => createElement(Suspense, null, createElement(DevApp, {environment})));

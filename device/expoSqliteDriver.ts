@@ -2,10 +2,10 @@ import {openDatabaseAsync} from 'expo-sqlite';
 
 import {SqlExecutor} from 'services/Database';
 
-const DATABASE_NAME = 'clearspell.db';
+const DEFAULT_DATABASE_NAME = 'clearspell.db';
 
-export const openExpoSqliteDriver = async (): Promise<SqlExecutor> => {
-  const connection = await openDatabaseAsync(DATABASE_NAME);
+export const openExpoSqliteDriver = async (databaseName: string = DEFAULT_DATABASE_NAME): Promise<SqlExecutor> => {
+  const connection = await openDatabaseAsync(databaseName);
   return {
     executeScript: sql => connection.execAsync(sql),
     runStatement: async (sql, parameters = []) => {

@@ -1,0 +1,29 @@
+import {FC, use, useMemo, useReducer, useSyncExternalStore} from 'react';
+import {View} from 'react-native';
+
+import {App} from 'App';
+import {DevEnvironment} from 'dev/createDevEnvironment';
+import {applySelections} from 'dev/environment/serviceSwitches';
+import {DeveloperMenu} from 'dev/menu/DeveloperMenu';
+import {ServicesContext} from 'hooks/useServices';
+
+interface DevAppProps {
+  environment: Promise<DevEnvironment>;
+}
+
+export const DevApp: FC<DevAppProps> = ({environment}) => {
+  const {devStore, baseServices} = use(environment);
+  const state = useSyncExternalStore(devStore.subscribe, devStore.getState);
+  const services = useMemo(() => applySelections(baseServices, state.selections), [baseServices, state.selections]);
+  const [restartCount, restartApp] = useReducer((count: number) => count + 1, 0);
+
+  return (
+    <View style={{flex: 1}}>
+      {/* A new key discards the store, and with it all data from the previous services. */}
+      <App key={JSON.stringify([state.serverKind, state.selections, restartCount])} services={services} />
+      <ServicesContext value={services}>
+        <DeveloperMenu devStore={devStore} state={state} onRestart={restartApp} />
+      </ServicesContext>
+    </View>
+  );
+};

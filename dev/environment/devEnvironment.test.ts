@@ -1,0 +1,132 @@
+import {z} from 'zod';
+
+import {listCachedForecasts, saveCachedForecast} from 'database/forecastCacheRepository';
+import {isSampleWeather, openDevStore} from 'dev/environment/devStore';
+import {syncServerStatus} from 'dev/environment/serverStatus';
+import {createDevClient, createDevClock, createDevConnectivity} from 'dev/environment/serviceDecorators';
+import {applySelections} from 'dev/environment/serviceSwitches';
+import {createFakeClock} from 'dev/fakes/fakeClock';
+import {TOWNS} from 'dev/fakes/fakeGeocoder';
+import {FAKE_START_TIME, saveLocation} from 'dev/fakes/fakeServices';
+import {createForecast} from 'dev/fakes/forecastFactory';
+import {HOUR_MS} from 'domain/time/instant';
+import {ServiceError} from 'services/ServiceError';
+import {createTestServices} from 'tests/support/testServices';
+
+const createClient = sendRequest => ({baseUrl: 'http://127.0.0.1', sendRequest});
+
+const CLIENTS = {
+  sample: createClient(async () => ({now: '2026-06-01T05:20:00Z', isSampleWeather: true})),
+  replay: createClient(async () => ({now: '2025-11-29T09:00:00Z', isSampleWeather: false})),
+  production: createClient(() => Promise.reject(new ServiceError('notFound', 'No such route'))),
+  unreachable: createClient(() => Promise.reject(new ServiceError('unreachable', 'Connection refused'))),
+};
+
+/** A dev store whose database holds one forecast from the given kind of server. */
+const createEnvironment = async (serverKind = 'sample', selections = {}) => {
+  const services = createTestServices();
+  const devStore = await openDevStore(services.database);
+  await syncServerStatus(CLIENTS[serverKind], devStore);
+  await devStore.updateState({selections});
+  const location = await saveLocation(services);
+  await saveCachedForecast(services.database, location, createForecast({now: FAKE_START_TIME}));
+  const countCachedForecasts = async () => (await listCachedForecasts(services.database, location.id)).length;
+  return {services, devStore, countCachedForecasts};
+};
+
+jest.useFakeTimers();
+
+describe('the weather cache', () => {
+  it.each([
+    ['sample', 'production', 0],
+    ['sample', 'replay', 0],
+    ['replay', 'production', 0],
+    ['production', 'sample', 0],
+    ['production', 'production', 1],
+    ['sample', 'unreachable', 1],
+  ])('after a restart from server kind %s to %s has a forecast count of %i', async (previousKind, nextKind, expectedCount) => {
+    const {services, countCachedForecasts} = await createEnvironment(previousKind);
+
+    await syncServerStatus(CLIENTS[nextKind], await openDevStore(services.database));
+
+    expect(await countCachedForecasts()).toBe(expectedCount);
+  });
+
+  it('is cleared when a scenario is deselected', async () => {
+    const {devStore, countCachedForecasts} = await createEnvironment('production', {Forecast: 'Gusts all day'});
+
+    await devStore.updateState({selections: {Forecast: 'Server'}});
+
+    expect(await countCachedForecasts()).toBe(0);
+  });
+
+  it.each([{networkMode: 'offline'}, {menuClockOffsetMs: HOUR_MS}, {selections: {Search: 'Fake'}}])('is kept after %j', async changes => {
+    const {devStore, countCachedForecasts} = await createEnvironment();
+
+    await devStore.updateState(changes);
+
+    expect(await countCachedForecasts()).toBe(1);
+  });
+});
+
+describe('isSampleWeather', () => {
+  it.each([
+    ['sample', 'Server', true],
+    ['replay', 'Server', false],
+    ['production', 'Server', false],
+    ['production', 'Gusts all day', true],
+  ])('with a %s server and the forecast option "%s" is %s', async (serverKind, optionLabel, expected) => {
+    const {devStore} = await createEnvironment(serverKind, {Forecast: optionLabel});
+
+    expect(isSampleWeather(devStore.getState())).toBe(expected);
+  });
+
+  it('is true by the first response of a sample server that replaced the production server', async () => {
+    const {devStore} = await createEnvironment('production');
+
+    await createDevClient(CLIENTS.sample, devStore).sendRequest({url: '/providers'}, z.unknown());
+
+    expect(isSampleWeather(devStore.getState())).toBe(true);
+  });
+});
+
+describe('the network mode', () => {
+  it.each([
+    ['offline', 'unreachable'],
+    ['timeout', 'timeout'],
+  ])('"%s" fails a request as %s', async (networkMode, expectedKind) => {
+    const {devStore} = await createEnvironment();
+    await devStore.updateState({networkMode});
+
+    const failure = createDevClient(CLIENTS.sample, devStore)
+      .sendRequest({url: '/providers'}, z.unknown())
+      .catch(error => error);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await failure).toMatchObject({kind: expectedKind});
+  });
+
+  it('"offline" is reported by the connectivity service', async () => {
+    const {services, devStore} = await createEnvironment();
+
+    await devStore.updateState({networkMode: 'offline'});
+
+    expect(createDevConnectivity(services.connectivity, devStore).isOnline()).toBe(false);
+  });
+});
+
+it("adds the menu's offset to the server's time", async () => {
+  const {devStore} = await createEnvironment('replay');
+
+  await devStore.updateState({menuClockOffsetMs: HOUR_MS});
+
+  expect(createDevClock(createFakeClock(Date.now()), devStore).getTime()).toBe(Date.parse('2025-11-29T10:00:00Z'));
+});
+
+it('serves the selected forecast scenario', async () => {
+  const {forecastSource} = applySelections(createTestServices(), {Forecast: 'Gusts all day'});
+
+  const forecast = await forecastSource.getForecast({...TOWNS.lisbon, provider: 'gfs'});
+
+  expect(forecast.hourly[0].gust).toBe(50);
+});

@@ -1,0 +1,57 @@
+import {capitalize, lowerCase} from 'es-toolkit';
+
+import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
+import {createFakeGeocoder} from 'dev/fakes/fakeGeocoder';
+import {Services} from 'services';
+
+interface ServiceOption {
+  label: string;
+  /** Shows the "Sample weather" label, and clears the weather cache when the option is selected or deselected. */
+  isSampleWeather?: boolean;
+  /** Omitted for the real implementation. `services` already has the menu's clock and connectivity. */
+  createOverrides?: (services: Services) => Partial<Services>;
+}
+
+export interface ServiceSwitch {
+  label: string;
+  /** The first option is the default. */
+  options: [ServiceOption, ...ServiceOption[]];
+}
+
+/** The label of the selected option, by the label of its switch. */
+export type Selections = Record<string, string>;
+
+const FORECAST_SCENARIO_OPTIONS = Object.entries(FORECAST_SCENARIOS).map(([name, scenario]): ServiceOption => ({
+  label: capitalize(lowerCase(name)),
+  isSampleWeather: true,
+  createOverrides: ({clock, connectivity}) => {
+    const forecastSource = createFakeForecastSource(clock, connectivity);
+    forecastSource.setScenario(scenario);
+    return {forecastSource};
+  },
+}));
+
+/** Each entry is one group of options in the developer menu. */
+export const SERVICE_SWITCHES: ServiceSwitch[] = [
+  {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
+  {
+    label: 'Search',
+    options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
+  },
+];
+
+export const getSelectedOption = ({label, options}: ServiceSwitch, selections: Selections): ServiceOption =>
+  options.find(option => option.label === selections[label]) ?? options[0];
+
+export const applySelections = (services: Services, selections: Selections): Services =>
+  SERVICE_SWITCHES.reduce(
+    (result, serviceSwitch) => ({...result, ...getSelectedOption(serviceSwitch, selections).createOverrides?.(result)}),
+    services,
+  );
+
+/** Names each selected option that supplies sample weather. */
+export const listSampleSelections = (selections: Selections): string[] =>
+  SERVICE_SWITCHES.flatMap(serviceSwitch => {
+    const option = getSelectedOption(serviceSwitch, selections);
+    return option.isSampleWeather ? [`${serviceSwitch.label}: ${option.label}`] : [];
+  });
