@@ -41,7 +41,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  {files: ['**/*.config.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
+  {files: ['**/*.config.js'], languageOptions: {globals: {__dirname: 'readonly', __filename: 'readonly'}}},
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],

@@ -30,6 +30,6 @@ module.exports = {
   projects: [
     {...sharedConfig, displayName: 'unit', testMatch: ['<rootDir>/**/*.test.ts'], transform: {'\\.(m?js|tsx?)$': 'babel-jest'}},
     createPlatformProject('ios', ['<rootDir>/**/*.test.tsx']),
-    createPlatformProject('android', ['<rootDir>/tests/acceptance/**/*.test.tsx']),
+    createPlatformProject('android', ['<rootDir>/tests/{acceptance,release}/**/*.test.tsx']),
   ],
 };
