@@ -12,7 +12,10 @@ export type RootRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   locationList: undefined;
   locationSearch: undefined;
-  detail: {variable: DetailVariable};
+  /** `provider` is used instead of the preferred one if it is available. */
+  detail: {variable: DetailVariable; provider?: string};
+  astronomy: undefined;
+  providerCompare: undefined;
   settings: undefined;
 };
 

@@ -1,11 +1,14 @@
 import {FC} from 'react';
 
+import {AstronomyCard} from 'components/astronomy/AstronomyCard';
+import {ProviderComparisonCard} from 'components/compare/ProviderComparisonCard';
 import {IconName} from 'components/core/Icon';
 import {CardProps} from 'components/dashboard/CardProps';
 import {CurrentCard} from 'components/dashboard/CurrentCard';
 import {DailyCard} from 'components/dashboard/DailyCard';
 import {HourlyCard} from 'components/dashboard/HourlyCard';
 import {SummaryCard} from 'components/dashboard/SummaryCard';
+import {ChartCard} from 'components/details/ChartCard';
 import {Card, CardType} from 'domain/card';
 
 interface CardDefinition {
@@ -51,5 +54,26 @@ export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
     icon: 'calendar-blank-outline',
     Component: DailyCard,
     optionNames: ['provider'],
+  },
+  chart: {
+    title: 'Chart',
+    description: 'Temperature, rain, wind, UV, pressure or cloud for 48 hours',
+    icon: 'chart-line',
+    Component: ChartCard,
+    optionNames: ['variable', 'provider'],
+  },
+  astronomy: {
+    title: 'Astronomy',
+    description: 'Sunrise, sunset, golden hour and the moon',
+    icon: 'weather-sunset',
+    Component: AstronomyCard,
+    optionNames: [],
+  },
+  providerComparison: {
+    title: 'Provider comparison',
+    description: 'Where the forecasts agree this week',
+    icon: 'compare-horizontal',
+    Component: ProviderComparisonCard,
+    optionNames: [],
   },
 };

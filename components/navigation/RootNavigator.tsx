@@ -3,8 +3,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {FC, useMemo} from 'react';
 
 import {TabNavigator} from 'components/navigation/TabNavigator';
+import {AstronomyScreen} from 'components/screens/AstronomyScreen';
+import {DetailScreen} from 'components/screens/DetailScreen';
 import {LocationListScreen} from 'components/screens/LocationListScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
+import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
 import {useTheme} from 'hooks/useTheme';
 import {RootRoutes} from 'routes';
@@ -12,6 +15,9 @@ import {useGetSelectedDashboardQuery} from 'store/dashboardsApi';
 import {createNavigationTheme} from 'theme/libraryThemes';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+// From iOS 26, a drag to the right anywhere goes back, which would compete with dragging a chart's cursor.
+const CHART_SCREEN_OPTIONS = {fullScreenGestureEnabled: false};
 
 export const RootNavigator: FC = () => {
   const theme = useTheme();
@@ -25,6 +31,9 @@ export const RootNavigator: FC = () => {
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
             <Stack.Screen name="locationList" component={LocationListScreen} />
+            <Stack.Screen name="detail" component={DetailScreen} options={CHART_SCREEN_OPTIONS} />
+            <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />
+            <Stack.Screen name="astronomy" component={AstronomyScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
           </Stack.Group>
         )}

@@ -11,6 +11,15 @@ export const MoreScreen: FC = () => (
       <Text role="heading" variant="headline" style={{marginTop: 8}}>
         More
       </Text>
+      <ListGroup title="Weather">
+        <NavigationRow
+          route="providerCompare"
+          icon="compare-horizontal"
+          title="Compare forecasts"
+          description="See where the providers disagree"
+        />
+        <NavigationRow route="astronomy" icon="weather-sunset" title="Astronomy" description="Sun, twilight and moon for any date" />
+      </ListGroup>
       <ListGroup title="App">
         <NavigationRow route="settings" icon="cog-outline" title="Settings" description="Units, forecast providers and privacy" />
       </ListGroup>

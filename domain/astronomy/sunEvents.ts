@@ -29,7 +29,7 @@ export const LIGHT_BAND_ALTITUDES: Record<LightBand, AltitudeRange> = {
   astronomical: {min: -18, max: -12},
 };
 
-/** A bound is null if the period continues through solar noon or solar midnight instead. */
+/** A bound is null if the period continues beyond the searched range. */
 export interface LightPeriod {
   start: Instant | null;
   end: Instant | null;
@@ -40,6 +40,7 @@ export interface SunEvents {
   sunrise: Instant | null;
   sunset: Instant | null;
   daylightMs: number;
+  /** Morning and evening meet at solar noon. */
   lightPeriods: Record<LightBand, {morning: LightPeriod | null; evening: LightPeriod | null}>;
 }
 
@@ -80,12 +81,13 @@ export const listSunPeriods = ({min, max}: AltitudeRange, range: TimeRange, posi
     });
 };
 
-const findLightPeriod = (altitudes: AltitudeRange, halfDay: TimeRange, position: Position): LightPeriod | null => {
-  const [period] = listSunPeriods(altitudes, halfDay, position);
+/** The first period in `range`. */
+export const findLightPeriod = (altitudes: AltitudeRange, range: TimeRange, position: Position): LightPeriod | null => {
+  const [period] = listSunPeriods(altitudes, range, position);
   if (period === undefined) {
     return null;
   }
-  return {start: period.start > halfDay.start ? period.start : null, end: period.end < halfDay.end ? period.end : null};
+  return {start: period.start > range.start ? period.start : null, end: period.end < range.end ? period.end : null};
 };
 
 export const computeSunEvents = (date: LocalDate, timezone: string, position: Position): SunEvents => {

@@ -1,0 +1,7 @@
+import {Location} from 'domain/location';
+import {LocalDate} from 'domain/time/localDate';
+
+export interface AstronomyDayProps {
+  date: LocalDate;
+  location: Location;
+}

@@ -1,0 +1,70 @@
+import {FC, Fragment, PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import {Divider} from 'react-native-paper';
+
+import {Column, Row} from 'components/core/Stack';
+import {Text, TextProps} from 'components/text/Text';
+import {EventFormatter} from 'domain/astronomy/astronomyText';
+import {LightBand, SunEvents} from 'domain/astronomy/sunEvents';
+import {useFontScale} from 'hooks/useFontScale';
+import {SKY_LIGHT_COLORS} from 'theme/astronomyColors';
+import {FontWeight} from 'theme/typography';
+
+const NAME_WIDTH = 104;
+const PERIODS_WIDTH = 180;
+
+const BAND_ROWS: {band: LightBand; name: string; weight: FontWeight}[] = [
+  {band: 'golden', name: 'Golden hour', weight: 'bold'},
+  {band: 'blue', name: 'Blue hour', weight: 'bold'},
+  {band: 'civil', name: 'Civil', weight: 'regular'},
+  {band: 'nautical', name: 'Nautical', weight: 'regular'},
+  {band: 'astronomical', name: 'Astronomical', weight: 'regular'},
+];
+
+interface LightRowProps extends PropsWithChildren, Pick<TextProps, 'variant' | 'weight' | 'color'> {
+  name: string;
+  morning: string;
+  evening: string;
+}
+
+const LightRow: FC<LightRowProps> = ({name, morning, evening, children, ...textProps}) => {
+  const fontScale = useFontScale();
+  return (
+    <Row wrap>
+      <Row gap={8} style={{width: NAME_WIDTH * fontScale}}>
+        {children}
+        <Text {...textProps}>{name}</Text>
+      </Row>
+      <Row gap={4} style={{flexGrow: 1, flexShrink: 1, flexBasis: PERIODS_WIDTH * fontScale}}>
+        <Text {...textProps} align="right" style={{flex: 1}}>
+          {morning}
+        </Text>
+        <Text {...textProps} align="right" style={{flex: 1}}>
+          {evening}
+        </Text>
+      </Row>
+    </Row>
+  );
+};
+
+type LightTableProps = Pick<SunEvents, 'lightPeriods'> & Pick<EventFormatter, 'formatPeriod'>;
+
+export const LightTable: FC<LightTableProps> = ({lightPeriods, formatPeriod}) => (
+  <Column gap={8}>
+    <LightRow name="Light and twilight" morning="Morning" evening="Evening" variant="footnote" color="textSecondary" />
+    {BAND_ROWS.map(({band, name, weight}) => {
+      const morning = formatPeriod(lightPeriods[band].morning);
+      const evening = formatPeriod(lightPeriods[band].evening);
+      return (
+        <Fragment key={band}>
+          <Divider />
+          <View accessible aria-label={`${name}: morning ${morning}, evening ${evening}`}>
+            <LightRow name={name} morning={morning} evening={evening} variant="label" weight={weight}>
+              <View style={{width: 10, height: 10, borderRadius: 3, backgroundColor: SKY_LIGHT_COLORS[band]}} />
+            </LightRow>
+          </View>
+        </Fragment>
+      );
+    })}
+  </Column>
+);

@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {FC, useCallback} from 'react';
+
+import {Panel, PanelHeader} from 'components/content/Panel';
+import {CardProps} from 'components/dashboard/CardProps';
+import {DetailChart} from 'components/details/DetailChart';
+import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
+import {DETAIL_HOUR_COUNT} from 'domain/details/detailSeries';
+import {RootNavigation} from 'routes';
+
+export const ChartCard: FC<CardProps> = ({card, location, forecast}) => {
+  const {variable = 'temperature', provider} = card.options;
+  const navigation = useNavigation<RootNavigation>();
+  const handlePress = useCallback(() => navigation.navigate('detail', {variable, provider}), [navigation, variable, provider]);
+
+  return (
+    <Panel>
+      <PanelHeader title={DETAIL_DEFINITIONS[variable].title} detail={`${DETAIL_HOUR_COUNT} hours`} onPress={handlePress} />
+      <DetailChart variable={variable} location={location} forecast={forecast} isCompact />
+    </Panel>
+  );
+};

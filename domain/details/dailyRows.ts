@@ -1,0 +1,50 @@
+import {scaleLinear} from 'd3-scale';
+
+import {computeValueDomain} from 'domain/charts/chartAxes';
+import {DetailDefinition} from 'domain/details/detailDefinitions';
+import {Forecast, ForecastDay} from 'domain/forecast';
+import {addDays, LocalDate} from 'domain/time/localDate';
+import {formatWeekday} from 'domain/time/timeFormatter';
+import {formatQuantity, Units} from 'domain/units';
+
+export const DETAIL_DAY_COUNT = 14;
+
+export interface DailyRow {
+  day: ForecastDay;
+  label: string;
+  noteTexts: string[];
+  valueText: string;
+  /** The length of the value's bar. */
+  barPercent: number | null;
+  /** The whole row, for screen readers. */
+  description: string;
+}
+
+export const listDailyRows = (
+  {quantity, dailyNotes, dailyValue}: DetailDefinition,
+  {daily}: Forecast,
+  today: LocalDate,
+  units: Units,
+): DailyRow[] => {
+  const days = daily.filter(({date}) => date >= today).slice(0, DETAIL_DAY_COUNT);
+  const values = days.map(day => day[dailyValue.field]).filter(value => value !== null);
+  const getBarPercent = scaleLinear(computeValueDomain(values, quantity), [0, 100]).nice(2);
+
+  return days.map(day => {
+    const previousDate = addDays(day.date, -1);
+    const previousDay = daily.find(({date}) => date === previousDate);
+    const label = day.date === today ? 'Today' : `${formatWeekday(day.date)} ${Number(day.date.slice(-2))}`;
+    const notes = dailyNotes.map(note => ({label: note.label, text: note.format({day, previousDay, units})}));
+    const value = day[dailyValue.field];
+    const valueText = formatQuantity(value, quantity, units);
+    const cells = [...notes, {label: dailyValue.label, text: valueText}];
+    return {
+      day,
+      label,
+      noteTexts: notes.map(({text}) => text),
+      valueText,
+      barPercent: value === null ? null : getBarPercent(value),
+      description: `${label}: ${cells.map(cell => `${cell.label} ${cell.text}`).join(', ')}`,
+    };
+  });
+};
