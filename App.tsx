@@ -3,6 +3,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
+import {DeviceStateSync} from 'components/app/DeviceStateSync';
 import {StartupGate} from 'components/app/StartupGate';
 import {ThemeProvider} from 'components/app/ThemeProvider';
 import {Toast} from 'components/app/Toast';
@@ -26,6 +27,7 @@ export const App: FC<AppProps> = ({services}) => {
             <ThemeProvider>
               <StartupGate>
                 <RootNavigator />
+                <DeviceStateSync />
               </StartupGate>
               <Toast />
             </ThemeProvider>

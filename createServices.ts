@@ -1,6 +1,9 @@
 import {randomUUID} from 'expo-crypto';
 
 import {createDatabase} from 'database/createDatabase';
+import {expoPhotoLibrary} from 'device/expoPhotoLibrary';
+import {expoPhotoStorage} from 'device/expoPhotoStorage';
+import {expoPositionSource} from 'device/expoPositionSource';
 import {expoSecureStorage} from 'device/expoSecureStorage';
 import {openExpoSqliteDriver} from 'device/expoSqliteDriver';
 import {createNetInfoConnectivity} from 'device/netInfoConnectivity';
@@ -19,6 +22,9 @@ export const createServices = (client: ServerClient): Services => ({
   database: createDatabase(openExpoSqliteDriver),
   forecastSource: createHttpForecastSource(client),
   geocoder: createHttpGeocoder(client),
+  photoLibrary: expoPhotoLibrary,
+  photoStorage: expoPhotoStorage,
+  positionSource: expoPositionSource,
   regionSettings: readRegionSettings(),
   secureStorage: expoSecureStorage,
 });

@@ -1,5 +1,6 @@
 import {insertRow, jsonColumnSchema} from 'database/rows';
 import {Card, cardSchema} from 'domain/card';
+import {CardDraft} from 'domain/dashboard';
 import {SqlExecutor} from 'services/Database';
 
 const rowsSchema = cardSchema.extend({options: jsonColumnSchema.pipe(cardSchema.shape.options)}).array();
@@ -11,4 +12,12 @@ export const insertCards = async (transaction: SqlExecutor, cards: Card[]): Prom
   for (const card of cards) {
     await insertRow(transaction, 'card', {...card, options: JSON.stringify(card.options)});
   }
+};
+
+export const replaceCards = async (transaction: SqlExecutor, dashboardId: string, drafts: CardDraft[]): Promise<void> => {
+  await transaction.runStatement('DELETE FROM card WHERE dashboardId = ?', [dashboardId]);
+  await insertCards(
+    transaction,
+    drafts.map(({id, type, options}, order) => ({id, dashboardId, type, order, options})),
+  );
 };

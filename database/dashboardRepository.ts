@@ -11,3 +11,18 @@ export const getDashboard = async (executor: SqlExecutor, locationId: string): P
 
 export const insertDashboard = (executor: SqlExecutor, dashboard: Dashboard): Promise<void> =>
   insertRow(executor, 'dashboard', {...dashboard, units: JSON.stringify(dashboard.units)});
+
+export const listDashboards = async (executor: SqlExecutor): Promise<Dashboard[]> =>
+  rowSchema.array().parse(await executor.queryRows('SELECT * FROM dashboard'));
+
+export const updateDashboard = (
+  executor: SqlExecutor,
+  {id, themeMode, background, photoUri, units}: Omit<Dashboard, 'locationId'>,
+): Promise<void> =>
+  executor.runStatement('UPDATE dashboard SET themeMode = ?, background = ?, photoUri = ?, units = ? WHERE id = ?', [
+    themeMode,
+    background,
+    photoUri,
+    JSON.stringify(units),
+    id,
+  ]);

@@ -3,6 +3,9 @@ import {Connectivity} from 'services/Connectivity';
 import {Database} from 'services/Database';
 import {ForecastSource} from 'services/ForecastSource';
 import {Geocoder} from 'services/Geocoder';
+import {PhotoLibrary} from 'services/PhotoLibrary';
+import {PhotoStorage} from 'services/PhotoStorage';
+import {PositionSource} from 'services/PositionSource';
 import {RegionSettings} from 'services/RegionSettings';
 import {SecureStorage} from 'services/SecureStorage';
 
@@ -14,6 +17,9 @@ export interface Services {
   database: Database;
   forecastSource: ForecastSource;
   geocoder: Geocoder;
+  photoLibrary: PhotoLibrary;
+  photoStorage: PhotoStorage;
+  positionSource: PositionSource;
   regionSettings: RegionSettings;
   secureStorage: SecureStorage;
 }

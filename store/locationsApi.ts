@@ -1,6 +1,8 @@
+import {filterAsync} from 'es-toolkit';
+
 import {insertCards} from 'database/cardRepository';
 import {insertDashboard} from 'database/dashboardRepository';
-import {insertLocation, listLocations} from 'database/locationRepository';
+import {deleteLocation, insertLocation, listLocations, renameLocation, reorderLocations} from 'database/locationRepository';
 import {updateSettings} from 'database/settingsRepository';
 import {createDefaultCards} from 'domain/card';
 import {createDefaultDashboard} from 'domain/dashboard';
@@ -8,6 +10,7 @@ import {isSameLocation, Location, locationSchema, NewLocation} from 'domain/loca
 import {Services} from 'services';
 import {SqlExecutor} from 'services/Database';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
+import {deleteUnusedPhotos} from 'store/photosApi';
 
 /** Saves the location with a default dashboard, unless it is saved already, and selects it. */
 export const addLocation = async (transaction: SqlExecutor, newLocation: NewLocation, {clock, createUuid}: Services): Promise<void> => {
@@ -24,17 +27,49 @@ export const addLocation = async (transaction: SqlExecutor, newLocation: NewLoca
   await updateSettings(transaction, {selectedLocationId: location.id});
 };
 
+/** Revoking the permission hides the current location instead of deleting it, so its dashboard returns with the permission. */
+export const isLocationHidden = async ({isCurrent}: Location, {positionSource}: Services): Promise<boolean> =>
+  isCurrent && (await positionSource.getPermission()) === 'denied';
+
 export const locationsApi = api.injectEndpoints({
   endpoints: build => ({
     listLocations: build.query<Location[], void>({
-      queryFn: createQueryFn(({database}) => listLocations(database)),
+      queryFn: createQueryFn(async services =>
+        filterAsync(await listLocations(services.database), async location => !(await isLocationHidden(location, services))),
+      ),
       providesTags: ['Location'],
     }),
     addLocation: build.mutation<null, NewLocation>({
       queryFn: createTransactionFn(addLocation),
       invalidatesTags: ['Location', 'Settings'],
     }),
+    renameLocation: build.mutation<null, Pick<Location, 'id' | 'name'>>({
+      queryFn: createTransactionFn(renameLocation),
+      invalidatesTags: ['Location'],
+    }),
+    reorderLocations: build.mutation<null, Location[]>({
+      queryFn: createTransactionFn(reorderLocations),
+      // Without the optimistic update, a dropped card would jump back until the list is read again.
+      onQueryStarted: (locations, {dispatch}): void => {
+        dispatch(locationsApi.util.updateQueryData('listLocations', undefined, () => locations));
+      },
+      invalidatesTags: ['Location'],
+    }),
+    deleteLocation: build.mutation<null, string>({
+      queryFn: createQueryFn(async (services, id) => {
+        await deleteLocation(services.database, id);
+        await deleteUnusedPhotos(services);
+        return null;
+      }),
+      invalidatesTags: ['Location'],
+    }),
   }),
 });
 
-export const {useListLocationsQuery, useAddLocationMutation} = locationsApi;
+export const {
+  useListLocationsQuery,
+  useAddLocationMutation,
+  useRenameLocationMutation,
+  useReorderLocationsMutation,
+  useDeleteLocationMutation,
+} = locationsApi;

@@ -8,6 +8,8 @@ import {createFakeClock, FakeClock} from 'dev/fakes/fakeClock';
 import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivity';
 import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
+import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
+import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
 import {Location} from 'domain/location';
 import {Instant} from 'domain/time/instant';
@@ -24,6 +26,9 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   forecastSource: FakeForecastSource;
+  photoLibrary: FakePhotoLibrary;
+  photoStorage: FakePhotoStorage;
+  positionSource: FakePositionSource;
   secureStorage: FakeSecureStorage;
 }
 
@@ -38,6 +43,9 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     database: createDatabase(() => Promise.resolve(driver)),
     forecastSource: createFakeForecastSource(clock, connectivity),
     geocoder: createFakeGeocoder(connectivity),
+    photoLibrary: createFakePhotoLibrary(),
+    photoStorage: createFakePhotoStorage(),
+    positionSource: createFakePositionSource(),
     regionSettings: {languageTag: 'en-GB', units: METRIC_UNITS, uses24HourClock: true},
     secureStorage: createFakeSecureStorage(),
   };
