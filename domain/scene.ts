@@ -1,0 +1,28 @@
+import {computeSunAltitude} from 'domain/astronomy/sunAltitude';
+import {ConditionKind, getCondition} from 'domain/condition';
+import {Position} from 'domain/position';
+import {Instant} from 'domain/time/instant';
+
+// The sky is coloured from shortly before sunset to the end of civil twilight. Both are solar altitudes in degrees.
+const MIN_DAY_ALTITUDE = 3;
+const MIN_TWILIGHT_ALTITUDE = -6;
+
+export type DayPhase = 'day' | 'twilight' | 'night';
+
+export interface Scene {
+  phase: DayPhase;
+  /** An unknown condition is an empty sky, so that it does not pass for a sunny one. */
+  kind: ConditionKind | 'unknown';
+}
+
+const getDayPhase = (sunAltitude: number): DayPhase => {
+  if (sunAltitude >= MIN_DAY_ALTITUDE) {
+    return 'day';
+  }
+  return sunAltitude >= MIN_TWILIGHT_ALTITUDE ? 'twilight' : 'night';
+};
+
+export const selectScene = (weatherCode: number | null, time: Instant, position: Position): Scene => ({
+  phase: getDayPhase(computeSunAltitude(time, position)),
+  kind: getCondition(weatherCode, true)?.kind ?? 'unknown',
+});
