@@ -2,6 +2,7 @@ import {NavigatorScreenParams} from '@react-navigation/native';
 import {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import {DetailVariable} from 'domain/detailVariable';
+import {Failure} from 'services/ServiceError';
 
 export type TabRoutes = {
   dashboard: undefined;
@@ -11,7 +12,9 @@ export type TabRoutes = {
 export type RootRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   locationList: undefined;
-  locationSearch: undefined;
+  locationSearch: {positionFailure: Failure} | undefined;
+  firstRun: undefined;
+  cardEditor: {locationId: string};
   /** `provider` is used instead of the preferred one if it is available. */
   detail: {variable: DetailVariable; provider?: string};
   astronomy: undefined;

@@ -11,6 +11,8 @@ interface ConfirmDialogProps extends PropsWithChildren {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Keeps the dialog above the keyboard, and keeps a tap outside it from discarding the text. */
+  hasTextInput?: boolean;
   onConfirm: () => unknown;
   onCancel: () => void;
 }
@@ -22,12 +24,13 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  hasTextInput = false,
   onConfirm,
   onCancel,
   children,
 }) => (
   <Portal>
-    <Dialog visible onDismiss={onCancel}>
+    <Dialog visible dismissable={!hasTextInput} dismissableBackButton style={hasTextInput && {marginBottom: 'auto'}} onDismiss={onCancel}>
       <Column gap={12} paddingHorizontal={24}>
         <Text role="heading" variant="title">
           {title}

@@ -1,52 +1,72 @@
 import {FC} from 'react';
 
 import {Column, Row} from 'components/core/Stack';
+import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {Text} from 'components/text/Text';
-import {isSunUp} from 'domain/astronomy/sunAltitude';
-import {getCondition} from 'domain/condition';
-import {findHourAt, ForecastHour} from 'domain/forecast';
+import {formatCompassDirection} from 'domain/compass';
+import {DetailVariable} from 'domain/detailVariable';
 import {getLocalDate} from 'domain/time/localDate';
 import {formatQuantity, Quantity} from 'domain/units';
+import {useCurrentWeather} from 'hooks/useCurrentWeather';
 import {useNow} from 'hooks/useNow';
+import {useOpenDetail} from 'hooks/useOpenDetail';
 import {useUnits} from 'hooks/useUnits';
 
-const MEASUREMENTS: {label: string; field: keyof ForecastHour; quantity: Quantity}[] = [
-  {label: 'Wind', field: 'wind', quantity: 'wind'},
-  {label: 'Humidity', field: 'humidity', quantity: 'percent'},
-  {label: 'UV', field: 'uv', quantity: 'index'},
-  {label: 'Pressure', field: 'pressure', quantity: 'pressure'},
-];
+interface MeasurementProps {
+  label: string;
+  value: number | null | undefined;
+  quantity: Quantity;
+  detailVariable: DetailVariable;
+}
 
-export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
-  const now = useNow();
-  const units = useUnits();
-  const hour = findHourAt(forecast, now);
-  const today = getLocalDate(now, location.timezone);
-  const day = forecast.daily.find(({date}) => date === today);
-  const condition = getCondition(hour?.weatherCode ?? null, isSunUp(now, location));
-  const formatTemp = (temp: number | null = null): string => formatQuantity(temp, 'temp', units);
+const Measurement: FC<MeasurementProps> = ({label, value = null, quantity, detailVariable}) => {
+  const openDetail = useOpenDetail(detailVariable);
+  const text = formatQuantity(value, quantity, useUnits());
 
   return (
-    <Column gap={4}>
-      <Text variant="hero" allowFontScaling={false}>
-        {formatTemp(hour?.temp)}
+    <Touchable aria-label={`${label} ${text}`} onPress={openDetail}>
+      <Text variant="caption" color="textSecondary">
+        {label}
       </Text>
-      <Text>
-        {condition && <Text weight="bold">{`${condition.label} · `}</Text>}
-        {`High ${formatTemp(day?.tempMax)} · Low ${formatTemp(day?.tempMin)}`}
+      <Text variant="label" weight="bold">
+        {text}
       </Text>
-      <Row wrap style={{columnGap: 24}}>
-        {MEASUREMENTS.map(({label, field, quantity}) => (
-          <Column key={field}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="label" weight="bold">
-              {formatQuantity(hour?.[field] ?? null, quantity, units)}
-            </Text>
-          </Column>
-        ))}
+    </Touchable>
+  );
+};
+
+export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
+  const units = useUnits();
+  const openDetail = useOpenDetail('temperature');
+  const {hour, temp, condition} = useCurrentWeather(location, forecast);
+  const today = getLocalDate(useNow(), location.timezone);
+  const day = forecast.daily.find(({date}) => date === today);
+  const windDir = hour?.windDir ?? null;
+  const formatTemp = (value: number | null = null): string => formatQuantity(value, 'temp', units);
+
+  return (
+    <Column>
+      <Touchable onPress={openDetail}>
+        <Text variant="hero" allowFontScaling={false}>
+          {formatTemp(temp)}
+        </Text>
+        <Text>
+          {condition && <Text weight="bold">{`${condition.label} · `}</Text>}
+          {`High ${formatTemp(day?.tempMax)} · Low ${formatTemp(day?.tempMin)}`}
+        </Text>
+      </Touchable>
+      <Row justify="space-between" wrap style={{columnGap: 4}}>
+        <Measurement label="Feels like" value={hour?.apparentTemp} quantity="temp" detailVariable="temperature" />
+        <Measurement
+          label={windDir === null ? 'Wind' : `Wind ${formatCompassDirection(windDir)}`}
+          value={hour?.wind}
+          quantity="wind"
+          detailVariable="wind"
+        />
+        <Measurement label="Humidity" value={hour?.humidity} quantity="percent" detailVariable="rain" />
+        <Measurement label="UV index" value={hour?.uv} quantity="index" detailVariable="uv" />
+        <Measurement label="Pressure" value={hour?.pressure} quantity="pressure" detailVariable="pressure" />
       </Row>
     </Column>
   );

@@ -3,9 +3,11 @@ import {FC, Fragment} from 'react';
 import {Divider} from 'react-native-paper';
 
 import {Panel, PanelHeader} from 'components/content/Panel';
-import {Column, Row} from 'components/core/Stack';
+import {Row} from 'components/core/Stack';
+import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {formatRainChance, RainChance} from 'components/dashboard/RainChance';
+import {useCardTitle} from 'components/dashboard/useCardTitle';
 import {TemperatureRangeBar} from 'components/forecast/TemperatureRangeBar';
 import {WeatherIcon} from 'components/forecast/WeatherIcon';
 import {Text} from 'components/text/Text';
@@ -16,6 +18,7 @@ import {formatWeekday} from 'domain/time/timeFormatter';
 import {formatQuantity} from 'domain/units';
 import {useFontScale} from 'hooks/useFontScale';
 import {useNow} from 'hooks/useNow';
+import {useOpenDetail} from 'hooks/useOpenDetail';
 import {useUnits} from 'hooks/useUnits';
 
 const MAX_DAY_COUNT = 14;
@@ -68,7 +71,9 @@ const DailyRow: FC<DailyRowProps> = ({day, days, today, currentTemp}) => {
   );
 };
 
-export const DailyCard: FC<CardProps> = ({location, forecast}) => {
+export const DailyCard: FC<CardProps> = ({card, location, forecast}) => {
+  const title = useCardTitle('Daily', {card, location, forecast});
+  const openDetail = useOpenDetail('temperature');
   const now = useNow();
   const today = getLocalDate(now, location.timezone);
   const days = forecast.daily.filter(({date}) => date >= today).slice(0, MAX_DAY_COUNT);
@@ -76,15 +81,15 @@ export const DailyCard: FC<CardProps> = ({location, forecast}) => {
 
   return (
     <Panel style={{paddingBottom: 8}}>
-      <PanelHeader title="Daily" detail={days.length === 1 ? '1 day' : `${days.length} days`} />
-      <Column>
+      <PanelHeader title={title} detail={days.length === 1 ? '1 day' : `${days.length} days`} onPress={openDetail} />
+      <Touchable accessible={false} role="none" onPress={openDetail}>
         {days.map((day, index) => (
           <Fragment key={day.date}>
             {index > 0 && <Divider />}
             <DailyRow day={day} days={days} today={today} currentTemp={currentTemp} />
           </Fragment>
         ))}
-      </Column>
+      </Touchable>
     </Panel>
   );
 };

@@ -4,9 +4,11 @@ import {ScrollView} from 'react-native';
 
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {Column, Row} from 'components/core/Stack';
+import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {HourlyTemperatureLine} from 'components/dashboard/HourlyTemperatureLine';
 import {formatRainChance, RainChance} from 'components/dashboard/RainChance';
+import {useCardTitle} from 'components/dashboard/useCardTitle';
 import {WeatherIcon} from 'components/forecast/WeatherIcon';
 import {Text} from 'components/text/Text';
 import {isSunUp} from 'domain/astronomy/sunAltitude';
@@ -17,13 +19,16 @@ import {HOUR_MS} from 'domain/time/instant';
 import {formatQuantity, getDisplayUnit} from 'domain/units';
 import {useFontScale} from 'hooks/useFontScale';
 import {useNow} from 'hooks/useNow';
+import {useOpenDetail} from 'hooks/useOpenDetail';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {useUnits} from 'hooks/useUnits';
 
 const MIN_COLUMN_WIDTH = 41;
 const LABEL_CHARACTER_WIDTH = 9;
 
-export const HourlyCard: FC<CardProps> = ({location, forecast}) => {
+export const HourlyCard: FC<CardProps> = ({card, location, forecast}) => {
+  const title = useCardTitle('Hourly', {card, location, forecast});
+  const openDetail = useOpenDetail('temperature');
   const now = useNow();
   const units = useUnits();
   const {formatHour} = useTimeFormatter(location.timezone);
@@ -42,9 +47,9 @@ export const HourlyCard: FC<CardProps> = ({location, forecast}) => {
 
   return (
     <Panel>
-      <PanelHeader title="Hourly" detail={`${getDisplayUnit('temp', units).label} and rain chance`} />
+      <PanelHeader title={title} detail={`${getDisplayUnit('temp', units).label} and rain chance`} onPress={openDetail} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{marginHorizontal: -16}}>
-        <Column paddingHorizontal={8}>
+        <Touchable accessible={false} role="none" onPress={openDetail} style={{paddingHorizontal: 8}}>
           <Row>
             {hours.map(({time, weatherCode, isNow, isDaytime, label, description}) => (
               <Column key={time} accessible aria-label={description} align="center" gap={4} paddingVertical={2} style={{width}}>
@@ -63,7 +68,7 @@ export const HourlyCard: FC<CardProps> = ({location, forecast}) => {
               ))}
             </Row>
           </Column>
-        </Column>
+        </Touchable>
       </ScrollView>
     </Panel>
   );

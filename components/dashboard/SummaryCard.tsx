@@ -1,21 +1,24 @@
 import {FC} from 'react';
 
-import {Column} from 'components/core/Stack';
+import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {Text} from 'components/text/Text';
 import {findNextRain} from 'domain/summary/nextRain';
 import {describeExtremes, describeNextRain} from 'domain/summary/summaryText';
 import {useNow} from 'hooks/useNow';
+import {useOpenDetail} from 'hooks/useOpenDetail';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {useUnits} from 'hooks/useUnits';
 
 export const SummaryCard: FC<CardProps> = ({location, forecast}) => {
+  const openDetail = useOpenDetail('rain');
   const now = useNow();
   const timeFormatter = useTimeFormatter(location.timezone);
   const extremes = describeExtremes(forecast, now, useUnits());
 
   return (
-    <Column>
+    // The negative margin keeps the 44 pt target from spacing out a single line.
+    <Touchable onPress={openDetail} style={{marginVertical: -4, paddingVertical: 4}}>
       <Text variant="title" weight="bold">
         {describeNextRain(findNextRain(forecast, now), now, timeFormatter)}
       </Text>
@@ -24,6 +27,6 @@ export const SummaryCard: FC<CardProps> = ({location, forecast}) => {
           {extremes}
         </Text>
       )}
-    </Column>
+    </Touchable>
   );
 };

@@ -4,7 +4,9 @@ import {FC, useMemo} from 'react';
 
 import {TabNavigator} from 'components/navigation/TabNavigator';
 import {AstronomyScreen} from 'components/screens/AstronomyScreen';
+import {CardEditorScreen} from 'components/screens/CardEditorScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
+import {FirstRunScreen} from 'components/screens/FirstRunScreen';
 import {LocationListScreen} from 'components/screens/LocationListScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
@@ -31,12 +33,14 @@ export const RootNavigator: FC = () => {
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
             <Stack.Screen name="locationList" component={LocationListScreen} />
+            <Stack.Screen name="cardEditor" component={CardEditorScreen} />
             <Stack.Screen name="detail" component={DetailScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="astronomy" component={AstronomyScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
           </Stack.Group>
         )}
+        {!hasLocation && <Stack.Screen name="firstRun" component={FirstRunScreen} />}
         {/* The changed key removes the search screen from the stack when the first location is saved. */}
         <Stack.Screen name="locationSearch" component={LocationSearchScreen} navigationKey={String(hasLocation)} />
       </Stack.Navigator>

@@ -1,38 +1,99 @@
-import {FC} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {takeWhile} from 'es-toolkit';
+import {FC, useCallback, useState} from 'react';
+import {NativeScrollEvent, NativeSyntheticEvent, RefreshControl} from 'react-native';
 
 import {Disclaimer} from 'components/content/Disclaimer';
+import {Panel} from 'components/content/Panel';
 import {Screen, ScreenScrollView} from 'components/content/Screen';
-import {DashboardCard} from 'components/dashboard/DashboardCard';
+import {StatusMessage} from 'components/content/StatusMessage';
+import {Column} from 'components/core/Stack';
+import {CARD_DEFINITIONS} from 'components/dashboard/cardDefinitions';
+import {CardList} from 'components/dashboard/CardList';
+import {DashboardBackdrop} from 'components/dashboard/DashboardBackdrop';
+import {DashboardHeader} from 'components/dashboard/DashboardHeader';
+import {DashboardHero} from 'components/dashboard/DashboardHero';
 import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {ForecastStatus} from 'components/forecast/ForecastStatus';
-import {LocationButton} from 'components/locations/LocationButton';
+import {SkyTheme} from 'components/scenes/SkyTheme';
+import {useBackground} from 'hooks/useBackground';
+import {useCurrentWeather} from 'hooks/useCurrentWeather';
 import {useForecast} from 'hooks/useForecast';
+import {usePullToRefresh} from 'hooks/usePullToRefresh';
 import {useSelectedDashboard} from 'hooks/useSelectedDashboard';
+import {useTheme} from 'hooks/useTheme';
+import {RootNavigation} from 'routes';
+import {LocationDashboard} from 'store/dashboardsApi';
 
-export const DashboardScreen: FC = () => {
-  const {location, cards} = useSelectedDashboard();
+/** The scroll offset at which most of the large temperature has left the screen. */
+const COLLAPSE_OFFSET = 64;
+
+const DashboardView: FC<LocationDashboard> = ({location, dashboard, cards}) => {
+  const navigation = useNavigation<RootNavigation>();
+  const {colors} = useTheme();
   const forecastResult = useForecast(location);
-  const {forecast, forecasts} = forecastResult;
+  const weather = useCurrentWeather(location, forecastResult.forecast);
+  const background = useBackground(dashboard);
+  const refreshProps = usePullToRefresh(forecastResult.refresh);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const handleEdit = useCallback(() => navigation.navigate('cardEditor', {locationId: location.id}), [location.id, navigation]);
+  const handleScroll = useCallback(
+    ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => setIsScrolled(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+    [],
+  );
+
+  const isBackdropDark = background.type !== 'plain';
+  const heroCards = takeWhile(cards, ({type}) => CARD_DEFINITIONS[type].isHero === true);
+  const startsWithTemperature = forecastResult.forecast !== undefined && cards[0]?.type === 'current';
 
   return (
-    <Screen>
-      <ScreenScrollView>
-        <LocationButton />
+    <Screen backdrop={<DashboardBackdrop background={background} scene={weather.scene} />} isBackdropDark={isBackdropDark}>
+      <Column gap={4} paddingHorizontal={16} paddingVertical={4}>
+        <SkyTheme isEnabled={isBackdropDark}>
+          <DashboardHeader
+            weather={weather}
+            isTemperatureVisible={weather.temp !== null && (isScrolled || !startsWithTemperature)}
+            onEdit={handleEdit}
+          />
+        </SkyTheme>
         <ForecastBanner location={location} />
-        {forecast ? (
-          cards.map(card => (
-            <DashboardCard
-              key={card.id}
-              card={card}
-              location={location}
-              forecast={forecasts.find(({provider}) => provider === card.options.provider) ?? forecast}
+      </Column>
+      <ScreenScrollView
+        testID="dashboard"
+        refreshControl={<RefreshControl {...refreshProps} tintColor={isBackdropDark ? colors.onSky : colors.textSecondary} />}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}>
+        <DashboardHero
+          backgroundType={background.type}
+          scene={weather.scene}
+          startsWithTemperature={startsWithTemperature}
+          isScrolled={isScrolled}>
+          <CardList cards={heroCards} location={location} forecastResult={forecastResult} isInHero />
+        </DashboardHero>
+        <CardList cards={cards.slice(heroCards.length)} location={location} forecastResult={forecastResult} />
+        {forecastResult.forecast === undefined && <ForecastStatus result={forecastResult} />}
+        {cards.length === 0 && (
+          <Panel padding={0}>
+            <StatusMessage
+              icon="view-dashboard-outline"
+              title="No cards yet"
+              description="Choose what you want to see for this place."
+              actionLabel="Add cards"
+              onAction={handleEdit}
             />
-          ))
-        ) : (
-          <ForecastStatus result={forecastResult} />
+          </Panel>
         )}
-        <Disclaimer />
+        <Column background="background" radius="card" padding={4}>
+          <Disclaimer />
+        </Column>
       </ScreenScrollView>
     </Screen>
   );
+};
+
+export const DashboardScreen: FC = () => {
+  const selectedDashboard = useSelectedDashboard();
+  // The key makes each location start at the top.
+  return <DashboardView key={selectedDashboard.location.id} {...selectedDashboard} />;
 };

@@ -1,26 +1,36 @@
 import {FC, useCallback} from 'react';
 
+import {Disclaimer} from 'components/content/Disclaimer';
 import {IconButton} from 'components/content/IconButton';
-import {Screen, ScreenScrollView} from 'components/content/Screen';
+import {ReorderableList, ReorderControls} from 'components/content/ReorderableList';
+import {RequestStatus} from 'components/content/RequestStatus';
+import {Screen} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
-import {RadioList} from 'components/form/RadioList';
-import {useSelectedLocation} from 'hooks/useSelectedDashboard';
+import {Column} from 'components/core/Stack';
+import {LocationCard} from 'components/locations/LocationCard';
+import {Text} from 'components/text/Text';
+import {Location} from 'domain/location';
 import {RootScreenProps} from 'routes';
-import {useListLocationsQuery} from 'store/locationsApi';
+import {Failure} from 'services/ServiceError';
+import {useListLocationsQuery, useReorderLocationsMutation} from 'store/locationsApi';
 import {useUpdateSettingsMutation} from 'store/settingsApi';
 
 export const LocationListScreen: FC<RootScreenProps<'locationList'>> = ({navigation}) => {
-  const {data: locations = []} = useListLocationsQuery();
-  const selectedLocation = useSelectedLocation();
+  const {data: locations, error, isFetching, refetch} = useListLocationsQuery();
+  const [reorderLocations] = useReorderLocationsMutation();
   const [updateSettings] = useUpdateSettingsMutation();
 
   const handleAdd = useCallback(() => navigation.navigate('locationSearch'), [navigation]);
   const handleSelect = useCallback(
-    async (selectedLocationId: string) => {
-      await updateSettings({selectedLocationId});
+    (selectedLocationId: string) => {
+      void updateSettings({selectedLocationId});
       navigation.goBack();
     },
     [navigation, updateSettings],
+  );
+  const renderLocation = useCallback(
+    (location: Location, controls: ReorderControls) => <LocationCard location={location} controls={controls} onSelect={handleSelect} />,
+    [handleSelect],
   );
 
   return (
@@ -29,14 +39,28 @@ export const LocationListScreen: FC<RootScreenProps<'locationList'>> = ({navigat
         title="Locations"
         trailing={<IconButton icon="plus" label="Add a place" color="onPrimary" background="primary" onPress={handleAdd} />}
       />
-      <ScreenScrollView>
-        <RadioList
-          label="Saved places"
-          options={locations.map(({id, name}) => ({value: id, label: name}))}
-          value={selectedLocation.id}
-          onChange={handleSelect}
+      {locations ? (
+        <ReorderableList
+          items={locations}
+          renderItem={renderLocation}
+          onReorder={reorderLocations}
+          footer={
+            <Column gap={4} paddingVertical={8}>
+              <Text variant="caption" color="textSecondary" align="center">
+                {locations.length > 1 ? 'Hold and drag a card to reorder.' : 'Tap + to add another place.'}
+              </Text>
+              <Disclaimer />
+            </Column>
+          }
         />
-      </ScreenScrollView>
+      ) : (
+        <RequestStatus
+          isLoading={isFetching}
+          failure={error as Failure | undefined}
+          failureTitle="Couldn't open your places"
+          onRetry={refetch}
+        />
+      )}
     </Screen>
   );
 };

@@ -6,6 +6,7 @@ import {createTestServices} from 'tests/support/testServices';
 
 const searchForText = async (services, text) => {
   await renderApp(services);
+  await pressButton('Search for a place');
   await user.paste(screen.getByLabelText('Search for a place'), text);
   await waitUntilSettled();
 };

@@ -1,9 +1,11 @@
+import {useNavigationState} from '@react-navigation/native';
 import {FC, useCallback, useState} from 'react';
 import {Searchbar} from 'react-native-paper';
 
 import {Screen, ScreenScrollView} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
 import {Column} from 'components/core/Stack';
+import {CurrentLocationOption} from 'components/locations/CurrentLocationOption';
 import {SearchResults} from 'components/locations/SearchResults';
 import {useTheme} from 'hooks/useTheme';
 import {RootScreenProps} from 'routes';
@@ -13,21 +15,28 @@ import {GeocodeResult} from 'types/generated';
 
 const MAX_SEARCH_TEXT_LENGTH = 200;
 
-export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({navigation}) => {
+export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({navigation, route}) => {
   const {colors, raisedSurface} = useTheme();
   const [text, setText] = useState('');
   const [addLocation] = useAddLocationMutation();
 
+  const hasTabs = useNavigationState(({routeNames}) => routeNames.includes('tabs'));
+
+  const openDashboard = useCallback(() => {
+    // On the first run there are no tabs yet, and the navigator opens them by itself.
+    if (hasTabs && navigation.isFocused()) {
+      navigation.popTo('tabs', {screen: 'dashboard'});
+    }
+  }, [hasTabs, navigation]);
+
   const handleSelect = useCallback(
     async (result: GeocodeResult) => {
-      // On the first run there are no tabs yet, and the navigator opens them by itself.
-      const hasTabs = navigation.getState().routeNames.includes('tabs');
       const {error} = await addLocation({...result, isCurrent: false});
-      if (!error && hasTabs) {
-        navigation.popTo('tabs', {screen: 'dashboard'});
+      if (!error) {
+        openDashboard();
       }
     },
-    [addLocation, navigation],
+    [addLocation, openDashboard],
   );
 
   return (
@@ -49,6 +58,7 @@ export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({nav
         />
       </Column>
       <ScreenScrollView>
+        {text.trim() === '' && <CurrentLocationOption initialFailure={route.params?.positionFailure} onAdded={openDashboard} />}
         <SearchResults text={text.trim()} onSelect={handleSelect} />
       </ScreenScrollView>
     </Screen>
