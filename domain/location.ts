@@ -29,6 +29,9 @@ export type NewLocation = Omit<z.input<typeof locationSchema>, 'id' | 'order' | 
 export const isSameLocation = (first: NewLocation, second: NewLocation): boolean =>
   first.isCurrent || second.isCurrent ? first.isCurrent === second.isCurrent : first.lat === second.lat && first.lon === second.lon;
 
+/** The current location goes by the name of its nearest town. */
+export const getLocationTitle = ({name, nearestTown}: Location): string => nearestTown ?? name;
+
 export const hasMoved = (from: Position, to: Position): boolean =>
   Math.max(Math.abs(to.lat - from.lat), Math.abs(to.lon - from.lon)) > MIN_MOVE_DEGREES;
 

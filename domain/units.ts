@@ -9,9 +9,9 @@ export const unitsSchema = z.object({
 export type Units = z.infer<typeof unitsSchema>;
 
 /** Values are stored in °C, km/h, mm, hPa, metres, percent or as a plain index, and converted only for display. */
-export type Quantity = keyof Units | 'distance' | 'percent' | 'index';
+export type Quantity = keyof Units | 'distance' | 'height' | 'percent' | 'index';
 
-type UnitId = Units[keyof Units] | 'km' | 'mi' | 'percent' | 'index';
+type UnitId = Units[keyof Units] | 'km' | 'mi' | 'm' | 'ft' | 'percent' | 'index';
 
 /** A displayed value is the stored value × scale + offset. */
 export interface DisplayUnit {
@@ -46,6 +46,8 @@ export const DISPLAY_UNITS: Record<UnitId, DisplayUnit> = {
   inHg: defineUnit('inHg', {scale: 1 / 33.8639, decimalCount: 2}),
   km: defineUnit('km', {scale: 1 / 1000, decimalCount: 1}),
   mi: defineUnit('mi', {scale: 1 / 1609.344, decimalCount: 1}),
+  m: defineUnit('m', {decimalCount: 1}),
+  ft: defineUnit('ft', {scale: 1 / 0.3048}),
   percent: defineUnit('%', {suffix: '%'}),
   index: defineUnit('', {suffix: ''}),
 };
@@ -64,6 +66,8 @@ export const getDisplayUnit = (quantity: Quantity, units: Units): DisplayUnit =>
   switch (quantity) {
     case 'distance':
       return units.wind === 'mph' ? DISPLAY_UNITS.mi : DISPLAY_UNITS.km;
+    case 'height':
+      return units.rain === 'in' ? DISPLAY_UNITS.ft : DISPLAY_UNITS.m;
     case 'percent':
     case 'index':
       return DISPLAY_UNITS[quantity];

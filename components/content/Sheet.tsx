@@ -14,6 +14,8 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** A line above the title. */
   overline?: string;
+  /** Sits before the title. */
+  leading?: ReactNode;
   /** Sits between the title and the close button. */
   trailing?: ReactNode;
   /** The greatest height, as a fraction of the window's. */
@@ -26,7 +28,16 @@ interface SheetProps extends PropsWithChildren {
  * A bottom sheet that is open while it is mounted. Its children render in a portal outside the navigator, so they cannot call
  * `useNavigation`: pass them callbacks.
  */
-export const Sheet: FC<SheetProps> = ({title, overline, trailing, maxHeightFraction = 0.88, backdropOpacity = 0.5, onClose, children}) => {
+export const Sheet: FC<SheetProps> = ({
+  title,
+  overline,
+  leading,
+  trailing,
+  maxHeightFraction = 0.88,
+  backdropOpacity = 0.5,
+  onClose,
+  children,
+}) => {
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -61,6 +72,7 @@ export const Sheet: FC<SheetProps> = ({title, overline, trailing, maxHeightFract
           <BottomSheetScrollView>
             <Column gap={12} paddingHorizontal={16} style={{paddingBottom: insets.bottom + 16}}>
               <Row gap={8}>
+                {leading}
                 <Column flex={1}>
                   {overline !== undefined && (
                     <Text variant="footnote" color="textSecondary">
