@@ -1,5 +1,5 @@
 use std::sync::Arc;
-use std::time::Duration;
+use std::time::{Duration, SystemTime};
 
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{JobScheduler, JobSchedulerError};
@@ -8,6 +8,10 @@ use super::{Job, JobError, JobScope, status};
 use crate::database::AdvisoryLock;
 use crate::logging::format_error_chain;
 use crate::state::AppState;
+
+/// The scheduler's own repeated jobs stop for good once a tick is more than one interval late, as
+/// after a suspend. A cron schedule recovers, so each job checks its interval on this one.
+const EVERY_SECOND: &str = "* * * * * *";
 
 pub struct JobRunner {
     state: AppState,
@@ -42,8 +46,12 @@ impl JobRunner {
             let job = Arc::new(Mutex::new(job));
             let state = self.state.clone();
             spawn_unless_running(&state, &job);
-            let scheduled_job = tokio_cron_scheduler::Job::new_repeated(interval, move |_, _| {
-                spawn_unless_running(&state, &job)
+            let mut started_at = SystemTime::now();
+            let scheduled_job = tokio_cron_scheduler::Job::new(EVERY_SECOND, move |_, _| {
+                if started_at.elapsed().unwrap_or(interval) >= interval {
+                    started_at = SystemTime::now();
+                    spawn_unless_running(&state, &job);
+                }
             })?;
             scheduler.add(scheduled_job).await?;
         }
