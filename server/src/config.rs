@@ -6,7 +6,11 @@ use std::{fs, io};
 use itertools::Itertools;
 use serde::Deserialize;
 
+use crate::feeds::FeedConfig;
 use crate::forecast::ProviderConfig;
+use crate::hazards::{BoundaryFileConfig, HazardFeedConfig};
+use crate::lightning::LightningFeedConfig;
+use crate::rate_limits::TrustedProxy;
 use crate::sources::{DownloadConfig, SourceId};
 
 #[derive(Debug, thiserror::Error)]
@@ -23,10 +27,19 @@ pub enum ConfigError {
 #[serde(deny_unknown_fields)]
 pub struct Config {
     pub data_directory: PathBuf,
+    /// Without any, `X-Forwarded-For` is ignored.
+    #[serde(default)]
+    pub trusted_proxies: Vec<TrustedProxy>,
     #[serde(default)]
     pub downloads: DownloadConfig,
     #[serde(default)]
     pub providers: Vec<ProviderConfig>,
+    #[serde(default)]
+    pub hazard_feeds: Vec<HazardFeedConfig>,
+    #[serde(default)]
+    pub boundary_files: Vec<BoundaryFileConfig>,
+    #[serde(default)]
+    pub lightning_feeds: Vec<LightningFeedConfig>,
 }
 
 impl Config {
@@ -49,8 +62,36 @@ impl Config {
         for provider in &mut config.providers {
             provider.resolve_path(base_directory);
         }
+        prepare_feeds("hazard_feeds", &mut config.hazard_feeds, base_directory)?;
+        prepare_feeds(
+            "lightning_feeds",
+            &mut config.lightning_feeds,
+            base_directory,
+        )?;
+        for boundary_file in &mut config.boundary_files {
+            boundary_file.location.resolve_path(base_directory);
+        }
         Ok(config)
     }
+
+    /// The qualified ids of the hazard and lightning feeds. Stored data of any other is not served.
+    pub fn list_feed_ids(&self) -> Vec<String> {
+        let hazard_ids = self.hazard_feeds.iter().map(FeedConfig::qualified_id);
+        let lightning_ids = self.lightning_feeds.iter().map(FeedConfig::qualified_id);
+        hazard_ids.chain(lightning_ids).collect()
+    }
+}
+
+fn prepare_feeds<Format>(
+    section: &'static str,
+    feeds: &mut [FeedConfig<Format>],
+    base_directory: &Path,
+) -> Result<(), ConfigError> {
+    validate_unique_ids(section, feeds.iter().map(|feed| &feed.id))?;
+    for feed in feeds {
+        feed.location.resolve_path(base_directory);
+    }
+    Ok(())
 }
 
 fn validate_unique_ids<'a>(

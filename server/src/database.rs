@@ -5,7 +5,12 @@ use std::time::Duration;
 use jiff::Timestamp;
 use sqlx::migrate::MigrateError;
 use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
-use sqlx::{Connection, MySqlConnection, MySqlPool};
+use sqlx::{Connection, MySqlConnection, MySqlPool, MySqlTransaction};
+
+use crate::coordinates::Position;
+
+/// Rows per statement of a bulk insert. A statement can have 65,535 parameters.
+pub const INSERT_BATCH_SIZE: usize = 5000;
 
 /// Short, so that a request fails promptly while MySQL is stopped.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
@@ -63,6 +68,18 @@ pub async fn open_database(database_url: &str) -> Result<MySqlPool, DatabaseErro
 /// Converts a BIGINT column of Unix milliseconds.
 pub fn decode_timestamp(milliseconds: i64) -> sqlx::Result<Timestamp> {
     Timestamp::from_millisecond(milliseconds).map_err(|error| sqlx::Error::Decode(error.into()))
+}
+
+/// Converts a pair of DOUBLE columns.
+pub fn decode_position(lat: f64, lon: f64) -> sqlx::Result<Position> {
+    Position::new(lat, lon).map_err(|error| sqlx::Error::Decode(error.into()))
+}
+
+/// At this level a read sees what was committed while the transaction waited for a lock, and
+/// writers of adjacent key ranges take no gap locks on which they could deadlock.
+pub async fn begin_read_committed(pool: &MySqlPool) -> sqlx::Result<MySqlTransaction<'static>> {
+    pool.begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
+        .await
 }
 
 /// A named lock among the processes that share a database. It owns its connection, so MySQL also

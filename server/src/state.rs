@@ -6,9 +6,11 @@ use sqlx::MySqlPool;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
+use crate::alerts::Dispatcher;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::forecast::Providers;
+use crate::rate_limits::RateLimits;
 use crate::sources::SourceClient;
 
 #[derive(Debug, thiserror::Error)]
@@ -24,6 +26,8 @@ pub struct AppState {
     pub clock: Clock,
     pub source_client: SourceClient,
     pub providers: Arc<Providers>,
+    pub dispatcher: Arc<Dispatcher>,
+    pub rate_limits: Arc<RateLimits>,
     /// Cancelled when the process is asked to stop.
     pub shutdown: CancellationToken,
     /// Tasks that the process awaits after `shutdown` is cancelled.
@@ -38,6 +42,8 @@ impl AppState {
             config: Arc::new(config),
             pool,
             clock,
+            dispatcher: Arc::default(),
+            rate_limits: Arc::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
         })

@@ -32,6 +32,19 @@ impl BoundingBox {
         }
     }
 
+    /// The longer side.
+    pub fn span_degrees(self) -> f64 {
+        let ranges = self.longitude_ranges();
+        let width: f64 = ranges.iter().map(|range| range.end() - range.start()).sum();
+        width.max(self.north - self.south)
+    }
+
+    /// The only point of a box of zero size.
+    pub fn to_position(self) -> Option<Position> {
+        let position = Position::new(self.south, self.west).ok()?;
+        (Self::from(position) == self).then_some(position)
+    }
+
     pub fn contains(self, position: Position) -> bool {
         (self.south..=self.north).contains(&position.lat())
             && self
@@ -46,6 +59,17 @@ impl BoundingBox {
             && itertools::iproduct!(self.longitude_ranges(), other.longitude_ranges()).any(
                 |(first, second)| first.start() <= second.end() && second.start() <= first.end(),
             )
+    }
+}
+
+impl From<Position> for BoundingBox {
+    fn from(position: Position) -> Self {
+        Self {
+            west: position.lon(),
+            south: position.lat(),
+            east: position.lon(),
+            north: position.lat(),
+        }
     }
 }
 

@@ -1,12 +1,14 @@
 use axum::Json;
-use axum::extract::rejection::QueryRejection;
-use axum::http::StatusCode;
-use axum::http::header::CONTENT_TYPE;
-use axum::response::{IntoResponse, Response};
+use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
+use axum::http::header::{CONTENT_TYPE, RETRY_AFTER, WWW_AUTHENTICATE};
+use axum::http::{HeaderName, StatusCode};
+use axum::response::{AppendHeaders, IntoResponse, Response};
 use serde::Serialize;
 use utoipa::{IntoResponses, ToSchema};
 
+use crate::feeds::QueryError;
 use crate::logging::format_error_chain;
+use crate::rate_limits::RateLimitError;
 
 /// Every failure of a request. Its message is sent to the client.
 #[derive(Debug, thiserror::Error)]
@@ -23,6 +25,12 @@ pub enum ApiError {
     ForecastPending(String),
     #[error("the route does not support the request method")]
     MethodNotAllowed,
+    #[error("the bearer token is missing, unknown or expired: register with POST /installations")]
+    Unauthorized,
+    #[error("the request body exceeds the size limit")]
+    ContentTooLarge,
+    #[error(transparent)]
+    RateLimited(#[from] RateLimitError),
     #[error("{0}")]
     Unavailable(String),
     #[error("the database is unavailable")]
@@ -38,11 +46,22 @@ impl ApiError {
             Self::NotFound(_) | Self::UnknownProvider(_) | Self::OutsideCoverage(_) => {
                 StatusCode::NOT_FOUND
             }
+            Self::Unauthorized => StatusCode::UNAUTHORIZED,
+            Self::ContentTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::RateLimited(_) => StatusCode::TOO_MANY_REQUESTS,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
             Self::Unavailable(_) | Self::ForecastPending(_) | Self::Database(_) => {
                 StatusCode::SERVICE_UNAVAILABLE
             }
             Self::Internal(_) => StatusCode::INTERNAL_SERVER_ERROR,
+        }
+    }
+
+    fn extra_header(&self) -> Option<(HeaderName, String)> {
+        match self {
+            Self::Unauthorized => Some((WWW_AUTHENTICATE, "Bearer".to_owned())),
+            Self::RateLimited(error) => Some((RETRY_AFTER, error.retry_after_seconds.to_string())),
+            _ => None,
         }
     }
 
@@ -59,6 +78,30 @@ impl ApiError {
 impl From<QueryRejection> for ApiError {
     fn from(rejection: QueryRejection) -> Self {
         Self::BadRequest(rejection.body_text())
+    }
+}
+
+impl From<PathRejection> for ApiError {
+    fn from(rejection: PathRejection) -> Self {
+        Self::BadRequest(rejection.body_text())
+    }
+}
+
+impl From<JsonRejection> for ApiError {
+    fn from(rejection: JsonRejection) -> Self {
+        match rejection.status() {
+            StatusCode::PAYLOAD_TOO_LARGE => Self::ContentTooLarge,
+            _ => Self::BadRequest(rejection.body_text()),
+        }
+    }
+}
+
+impl From<QueryError> for ApiError {
+    fn from(error: QueryError) -> Self {
+        match error {
+            QueryError::Database(error) => error.into(),
+            QueryError::Task(error) => error.into(),
+        }
     }
 }
 
@@ -107,6 +150,7 @@ impl IntoResponse for ApiError {
         (
             status,
             [(CONTENT_TYPE, "application/problem+json")],
+            AppendHeaders(self.extra_header()),
             Json(problem),
         )
             .into_response()

@@ -1,24 +1,34 @@
 //! The HTTP API: one file per resource, without domain logic.
 
+mod analytics;
+mod authentication;
 mod error;
 mod extract;
 mod forecast;
 mod geocode;
+mod hazards;
 mod health;
+mod installations;
+mod lightning;
 mod middleware;
+mod notification_stream;
+mod notifications;
 mod providers;
+mod subscriptions;
 
 use axum::Router;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use self::authentication::InstallationSecurity;
 use self::error::ApiError;
 use crate::state::AppState;
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Clearspell API"),
+    modifiers(&InstallationSecurity),
     components(schemas(error::ProblemDetails))
 )]
 struct ApiDocument;
@@ -29,6 +39,16 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .routes(routes!(providers::list_providers))
         .routes(routes!(geocode::search_locations))
         .routes(routes!(geocode::reverse_geocode))
+        .routes(routes!(hazards::list_hazards))
+        .routes(routes!(hazards::get_hazard))
+        .routes(routes!(lightning::list_strikes))
+        .routes(routes!(installations::create_installation))
+        .routes(routes!(subscriptions::save_subscription))
+        .routes(routes!(subscriptions::delete_subscription))
+        .routes(routes!(notifications::list_notifications))
+        .routes(routes!(notifications::acknowledge_notifications))
+        .routes(routes!(notification_stream::stream_notifications))
+        .routes(routes!(analytics::record_analytics_events))
         .routes(routes!(health::get_health))
 }
 

@@ -9,7 +9,11 @@ use futures::future::BoxFuture;
 
 pub use runner::JobRunner;
 
+use crate::alerts::RetentionJob;
 use crate::forecast::create_forecast_jobs;
+use crate::hazards::create_hazard_jobs;
+use crate::lightning::create_lightning_jobs;
+use crate::rate_limits::RateLimitEvictionJob;
 use crate::state::AppState;
 
 pub type JobError = Box<dyn std::error::Error + Send + Sync>;
@@ -39,5 +43,10 @@ pub trait Job: Send + Sync {
 /// The jobs that the configuration asks for, in the order in which `ingest` runs them.
 /// Creating a job must be cheap and do no I/O: `/health` calls this to list them.
 pub fn create_jobs(state: &AppState) -> Vec<Box<dyn Job>> {
-    create_forecast_jobs(state)
+    let mut jobs = create_forecast_jobs(state);
+    jobs.extend(create_hazard_jobs(state));
+    jobs.extend(create_lightning_jobs(state));
+    jobs.push(Box::new(RetentionJob(state.clone())));
+    jobs.push(Box::new(RateLimitEvictionJob(state.rate_limits.clone())));
+    jobs
 }

@@ -4,8 +4,10 @@
     reason = "a failed set-up step should fail its test"
 )]
 
+mod analytics;
 mod bucket_listing;
 mod geocode;
+mod hazards;
 mod health;
 mod jobs;
 mod routing;

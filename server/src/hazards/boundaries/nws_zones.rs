@@ -1,0 +1,87 @@
+//! US zones and counties. NWS publishes them as GeoJSON only one at a time.
+
+use std::collections::HashSet;
+use std::sync::LazyLock;
+use std::time::Duration;
+
+use futures::{StreamExt, stream};
+use geojson::Feature;
+use regex::Regex;
+use tokio::time::sleep;
+use url::Url;
+
+use super::download_cache::DownloadCache;
+use super::{Boundaries, Boundary, Geocode};
+use crate::feeds::{DOWNLOAD_CONCURRENCY, ParseError};
+use crate::jobs::JobError;
+use crate::logging::format_error_chain;
+use crate::sources::SourceError;
+use crate::state::AppState;
+
+/// An empty cache can need thousands of zones. Alerts with polygons must not wait for all of them.
+const LOAD_TIMEOUT: Duration = Duration::from_secs(20);
+
+static UGC_PATTERN: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new("^[A-Z]{2}[CZ][0-9]{3}$").expect("the pattern is valid"));
+
+pub struct NwsZones {
+    base_url: Url,
+    cache: DownloadCache,
+}
+
+impl NwsZones {
+    pub fn new(state: &AppState, base_url: &Url) -> Self {
+        Self {
+            base_url: base_url.clone(),
+            cache: DownloadCache::new(state),
+        }
+    }
+
+    pub(super) async fn find_boundaries(&self, mut geocodes: HashSet<Geocode>) -> Boundaries {
+        geocodes.retain(|geocode| geocode.scheme == "UGC" && UGC_PATTERN.is_match(&geocode.code));
+        stream::iter(geocodes)
+            .map(|geocode| async move {
+                let boundary = self.load_boundary(&geocode).await.inspect_err(|error| {
+                    tracing::warn!(
+                        code = geocode.code,
+                        error = format_error_chain(error.as_ref()),
+                        "cannot load a zone"
+                    );
+                });
+                Some((geocode, boundary.ok()?.into()))
+            })
+            .buffer_unordered(DOWNLOAD_CONCURRENCY)
+            .take_until(sleep(LOAD_TIMEOUT))
+            .filter_map(std::future::ready)
+            .collect()
+            .await
+    }
+
+    /// A code does not say whether it names a forecast zone or a fire weather zone.
+    async fn load_boundary(&self, geocode: &Geocode) -> Result<Boundary, JobError> {
+        let (zone_type, other_zone_type) = match (&geocode.code[2..3], geocode.is_fire_weather) {
+            ("C", _) => return self.load_zone("county", &geocode.code).await,
+            (_, true) => ("fire", "forecast"),
+            (_, false) => ("forecast", "fire"),
+        };
+        match self.load_zone(zone_type, &geocode.code).await {
+            Err(error) if error.downcast_ref().is_some_and(SourceError::is_not_found) => {
+                self.load_zone(other_zone_type, &geocode.code).await
+            }
+            result => result,
+        }
+    }
+
+    async fn load_zone(&self, zone_type: &str, code: &str) -> Result<Boundary, JobError> {
+        let mut url = self.base_url.clone();
+        url.set_path(&format!(
+            "{}/{zone_type}/{code}",
+            self.base_url.path().trim_end_matches('/')
+        ));
+        self.cache.load_url(&url, parse_zone).await
+    }
+}
+
+fn parse_zone(bytes: &[u8]) -> Result<Boundary, ParseError> {
+    Boundary::from_geometry(serde_json::from_slice::<Feature>(bytes)?.geometry.as_ref())
+}
