@@ -17,6 +17,7 @@ const AXIS_RULES: Record<Quantity, {minSpan: number; startsAtZero: boolean}> = {
   wind: {minSpan: 20, startsAtZero: true},
   rain: {minSpan: 2, startsAtZero: true},
   distance: {minSpan: 1000, startsAtZero: true},
+  height: {minSpan: 2, startsAtZero: true},
   percent: {minSpan: 100, startsAtZero: true},
   index: {minSpan: 8, startsAtZero: true},
 };
