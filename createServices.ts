@@ -11,6 +11,7 @@ import {readRegionSettings} from 'device/regionSettings';
 import {createSystemClock} from 'device/systemClock';
 import {createHttpForecastSource} from 'network/httpForecastSource';
 import {createHttpGeocoder} from 'network/httpGeocoder';
+import {createHttpHazardSource} from 'network/httpHazardSource';
 import {ServerClient} from 'network/serverClient';
 import {Services} from 'services';
 
@@ -22,6 +23,7 @@ export const createServices = (client: ServerClient): Services => ({
   database: createDatabase(openExpoSqliteDriver),
   forecastSource: createHttpForecastSource(client),
   geocoder: createHttpGeocoder(client),
+  hazardSource: createHttpHazardSource(client, readRegionSettings().languageTag),
   photoLibrary: expoPhotoLibrary,
   photoStorage: expoPhotoStorage,
   positionSource: expoPositionSource,

@@ -3,6 +3,7 @@ import {Connectivity} from 'services/Connectivity';
 import {Database} from 'services/Database';
 import {ForecastSource} from 'services/ForecastSource';
 import {Geocoder} from 'services/Geocoder';
+import {HazardSource} from 'services/HazardSource';
 import {PhotoLibrary} from 'services/PhotoLibrary';
 import {PhotoStorage} from 'services/PhotoStorage';
 import {PositionSource} from 'services/PositionSource';
@@ -17,6 +18,7 @@ export interface Services {
   database: Database;
   forecastSource: ForecastSource;
   geocoder: Geocoder;
+  hazardSource: HazardSource;
   photoLibrary: PhotoLibrary;
   photoStorage: PhotoStorage;
   positionSource: PositionSource;

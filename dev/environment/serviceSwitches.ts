@@ -2,6 +2,7 @@ import {capitalize, lowerCase} from 'es-toolkit';
 
 import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder} from 'dev/fakes/fakeGeocoder';
+import {createLisbonHazardSource} from 'dev/fakes/lisbonHazardSource';
 import {Services} from 'services';
 
 interface ServiceOption {
@@ -34,6 +35,17 @@ const FORECAST_SCENARIO_OPTIONS = Object.entries(FORECAST_SCENARIOS).map(([name,
 /** Each entry is one group of options in the developer menu. */
 export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
+  {
+    label: 'Hazards and lightning',
+    options: [
+      {label: 'Server'},
+      {
+        label: 'Fake, near Lisbon',
+        isSampleWeather: true,
+        createOverrides: services => ({hazardSource: createLisbonHazardSource(services)}),
+      },
+    ],
+  },
   {
     label: 'Search',
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],

@@ -8,6 +8,7 @@ import {createFakeClock, FakeClock} from 'dev/fakes/fakeClock';
 import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivity';
 import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
+import {createFakeHazardSource, FakeHazardSource} from 'dev/fakes/fakeHazardSource';
 import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
 import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   forecastSource: FakeForecastSource;
+  hazardSource: FakeHazardSource;
   photoLibrary: FakePhotoLibrary;
   photoStorage: FakePhotoStorage;
   positionSource: FakePositionSource;
@@ -43,6 +45,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     database: createDatabase(() => Promise.resolve(driver)),
     forecastSource: createFakeForecastSource(clock, connectivity),
     geocoder: createFakeGeocoder(connectivity),
+    hazardSource: createFakeHazardSource(connectivity),
     photoLibrary: createFakePhotoLibrary(),
     photoStorage: createFakePhotoStorage(),
     positionSource: createFakePositionSource(),
