@@ -7,6 +7,7 @@ import {SunPath} from 'components/astronomy/SunPath';
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {Icon} from 'components/core/Icon';
 import {Column, Row} from 'components/core/Stack';
+import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {describeNextGoldenHour} from 'domain/astronomy/astronomyText';
 import {computeMoonPhase} from 'domain/astronomy/moonEvents';
@@ -18,7 +19,7 @@ import {useNow} from 'hooks/useNow';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {RootNavigation} from 'routes';
 
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 116;
 
 export const AstronomyCard: FC<CardProps> = ({location}) => {
   const {timezone} = location;
@@ -35,25 +36,27 @@ export const AstronomyCard: FC<CardProps> = ({location}) => {
   return (
     <Panel>
       <PanelHeader title="Astronomy" onPress={handlePress} />
-      <Row gap={16} wrap>
-        <Column style={columnStyle}>
-          <SunPath date={today} location={location} height={64} />
-          <Row justify="space-between" gap={4}>
-            <LabelledValue label="Sunrise" value={formatEvent(sunrise)} variant="label" />
-            <LabelledValue label="Sunset" value={formatEvent(sunset)} variant="label" align="right" />
-          </Row>
-        </Column>
-        <Column gap={12} style={columnStyle}>
-          <Row gap={8}>
-            <Icon name="weather-sunset" size={28} color="statusLimit" />
-            <LabelledValue label="Golden hour" value={goldenHourText} />
-          </Row>
-          <Row gap={8}>
-            <MoonPhaseIcon phaseAngle={moonPhase.phaseAngle} lat={location.lat} size={28} />
-            <LabelledValue label={moonPhase.name} value={`${Math.round(moonPhase.illuminationPercent)}% lit`} />
-          </Row>
-        </Column>
-      </Row>
+      <Touchable role="none" accessible={false} onPress={handlePress}>
+        <Row gap={16} wrap>
+          <Column style={columnStyle}>
+            <SunPath date={today} location={location} height={64} />
+            <Row justify="space-between" gap={4}>
+              <LabelledValue label="Sunrise" value={formatEvent(sunrise)} variant="label" />
+              <LabelledValue label="Sunset" value={formatEvent(sunset)} variant="label" align="right" />
+            </Row>
+          </Column>
+          <Column gap={12} style={columnStyle}>
+            <Row gap={8}>
+              <Icon name="weather-sunset" size={28} color="statusLimit" />
+              <LabelledValue label="Golden hour" value={goldenHourText} />
+            </Row>
+            <Row gap={8}>
+              <MoonPhaseIcon phaseAngle={moonPhase.phaseAngle} lat={location.lat} size={28} />
+              <LabelledValue label={moonPhase.name} value={`${Math.round(moonPhase.illuminationPercent)}% lit`} />
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
     </Panel>
   );
 };

@@ -62,7 +62,7 @@ interface SunPathProps extends AstronomyDayProps {
 
 /** The Sun's altitude from midnight to midnight, with its current position. The times beside it carry the meaning. */
 export const SunPath: FC<SunPathProps> = ({date, location, height, hasHorizonLabel = false}) => {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const {width, onLayout} = useLayoutWidth();
   const now = useNow();
   const {horizonY, dayPath, dayAreaPath, nightPath, getPoint} = useMemo(
@@ -75,7 +75,7 @@ export const SunPath: FC<SunPathProps> = ({date, location, height, hasHorizonLab
   return (
     <View aria-hidden style={{height}} onLayout={onLayout}>
       <Svg width={width} height={height} style={{position: 'absolute'}}>
-        <Path d={dayAreaPath} fill={SUN_COLOR} fillOpacity={0.16} />
+        <Path d={dayAreaPath} fill={isDark ? colors.primary : SUN_COLOR} fillOpacity={0.16} />
         <Line x1={0} x2={width} y1={horizonY} y2={horizonY} stroke={colors.outline} />
         <Path d={nightPath} fill="none" stroke={colors.outline} strokeWidth={1.5} strokeDasharray={[1, 5]} strokeLinecap="round" />
         <Path d={dayPath} fill="none" stroke={SUN_COLOR} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
@@ -86,7 +86,7 @@ export const SunPath: FC<SunPathProps> = ({date, location, height, hasHorizonLab
           </>
         )}
       </Svg>
-      {hasHorizonLabel && <ChartLabel text="Horizon" frame={{left: 0, top: horizonY - 20, height: 20}} />}
+      {hasHorizonLabel && <ChartLabel text="Horizon" background="surface" frame={{width, top: horizonY + 2}} />}
     </View>
   );
 };

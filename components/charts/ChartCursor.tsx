@@ -47,10 +47,11 @@ interface ChartCursorProps extends PropsWithChildren {
   now: Instant;
   description: string;
   formatTime: (time: Instant) => string;
+  onPress?: () => void;
 }
 
 /** Owns the selected time. The plot is passed as `children`, so that moving the cursor does not render it again. */
-export const ChartCursor: FC<ChartCursorProps> = ({geometry, range, units, now, description, formatTime, children}) => {
+export const ChartCursor: FC<ChartCursorProps> = ({geometry, range, units, now, description, formatTime, onPress, children}) => {
   const {series, timeScale} = geometry;
   const [selectedTime, setSelectedTime] = useState<Instant | null>(null);
   const time = clamp(selectedTime ?? now, range.start, range.end);
@@ -68,14 +69,14 @@ export const ChartCursor: FC<ChartCursorProps> = ({geometry, range, units, now, 
     ({nativeEvent}: AccessibilityActionEvent) => setSelectedTime(time + (nativeEvent.actionName === 'increment' ? HOUR_MS : -HOUR_MS)),
     [time],
   );
-  const gesture = useCursorGesture(handleTouch);
+  const gesture = useCursorGesture(handleTouch, onPress);
 
   const readings = series.map(item => readSeriesAt(item, time, units));
   const readingsText = readings.map(({label, valueText, unitText}) => `${label} ${valueText}${unitText}`).join(', ');
   return (
     <Column gap={4}>
       <ChartReadout readings={readings} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           accessibilityRole="adjustable"

@@ -16,16 +16,27 @@ import {useTimeFormatter} from 'hooks/useTimeFormatter';
 const PLOT_HEIGHT = 160;
 const COMPACT_PLOT_HEIGHT = 110;
 
-interface TimeSeriesChartProps extends Pick<ChartInput, 'series' | 'range' | 'location' | 'units'> {
+export interface TimeSeriesChartProps extends Pick<ChartInput, 'series' | 'range' | 'location' | 'units'> {
   /** Names the chart for screen readers. */
   title: string;
   /** Says what to do when no series has a value in `range`. */
   emptyDescription: string;
   isCompact?: boolean;
+  /** A tap calls this instead of moving the cursor. */
+  onPress?: () => void;
 }
 
 /** The app's one chart. `range` must contain the current time; memoize it and `series`. */
-export const TimeSeriesChart: FC<TimeSeriesChartProps> = ({title, emptyDescription, series, range, location, units, isCompact = false}) => {
+export const TimeSeriesChart: FC<TimeSeriesChartProps> = ({
+  title,
+  emptyDescription,
+  series,
+  range,
+  location,
+  units,
+  isCompact = false,
+  onPress,
+}) => {
   const {width, onLayout} = useLayoutWidth();
   const fontScale = Math.min(useFontScale(), MAX_CHART_FONT_SCALE);
   const now = useNow();
@@ -44,7 +55,14 @@ export const TimeSeriesChart: FC<TimeSeriesChartProps> = ({title, emptyDescripti
   const description = [`${title} chart.`, ...geometry.series.map(item => describeSeries(item, units, formatTime))].join(' ');
   return (
     <View onLayout={onLayout}>
-      <ChartCursor geometry={geometry} range={range} units={units} now={now} description={description} formatTime={formatTime}>
+      <ChartCursor
+        geometry={geometry}
+        range={range}
+        units={units}
+        now={now}
+        description={description}
+        formatTime={formatTime}
+        onPress={onPress}>
         <ChartPlot geometry={geometry} timezone={location.timezone} now={now} />
       </ChartCursor>
     </View>

@@ -1,6 +1,6 @@
 import {FC, useMemo} from 'react';
 
-import {TimeSeriesChart} from 'components/charts/TimeSeriesChart';
+import {TimeSeriesChart, TimeSeriesChartProps} from 'components/charts/TimeSeriesChart';
 import {Column} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {createForecastSeries} from 'domain/details/detailSeries';
@@ -10,15 +10,14 @@ import {addDays, getInstantAt, getLocalDate} from 'domain/time/localDate';
 import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useUnits';
 
-interface ComparisonChartProps {
+interface ComparisonChartProps extends Pick<TimeSeriesChartProps, 'isCompact' | 'onPress'> {
   forecasts: ComparedForecast[];
   variable: ComparedVariable;
   location: Location;
-  isCompact?: boolean;
 }
 
 /** The providers' lines for the coming week, below a sentence about their agreement. */
-export const ComparisonChart: FC<ComparisonChartProps> = ({forecasts, variable, location, isCompact = false}) => {
+export const ComparisonChart: FC<ComparisonChartProps> = ({forecasts, variable, location, isCompact = false, onPress}) => {
   const {timezone} = location;
   const units = useUnits();
   const today = getLocalDate(useNow(), timezone);
@@ -53,6 +52,7 @@ export const ComparisonChart: FC<ComparisonChartProps> = ({forecasts, variable, 
         location={location}
         units={units}
         isCompact={isCompact}
+        onPress={onPress}
       />
     </>
   );

@@ -18,7 +18,7 @@ export const ProviderComparisonCard: FC<CardProps> = ({location}) => {
   return (
     <Panel>
       <PanelHeader title="Compare forecasts" detail={variable.title} onPress={handlePress} />
-      <ComparisonChart forecasts={comparedForecasts} variable={variable} location={location} isCompact />
+      <ComparisonChart forecasts={comparedForecasts} variable={variable} location={location} isCompact onPress={handlePress} />
     </Panel>
   );
 };

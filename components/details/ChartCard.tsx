@@ -3,6 +3,7 @@ import {FC, useCallback} from 'react';
 
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {CardProps} from 'components/dashboard/CardProps';
+import {useCardTitle} from 'components/dashboard/useCardTitle';
 import {DetailChart} from 'components/details/DetailChart';
 import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
 import {DETAIL_HOUR_COUNT} from 'domain/details/detailSeries';
@@ -10,13 +11,14 @@ import {RootNavigation} from 'routes';
 
 export const ChartCard: FC<CardProps> = ({card, location, forecast}) => {
   const {variable = 'temperature', provider} = card.options;
+  const title = useCardTitle(DETAIL_DEFINITIONS[variable].title, {card, location, forecast});
   const navigation = useNavigation<RootNavigation>();
   const handlePress = useCallback(() => navigation.navigate('detail', {variable, provider}), [navigation, variable, provider]);
 
   return (
     <Panel>
-      <PanelHeader title={DETAIL_DEFINITIONS[variable].title} detail={`${DETAIL_HOUR_COUNT} hours`} onPress={handlePress} />
-      <DetailChart variable={variable} location={location} forecast={forecast} isCompact />
+      <PanelHeader title={title} detail={`${DETAIL_HOUR_COUNT} hours`} onPress={handlePress} />
+      <DetailChart variable={variable} location={location} forecast={forecast} isCompact onPress={handlePress} />
     </Panel>
   );
 };

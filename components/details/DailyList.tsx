@@ -9,6 +9,7 @@ import {WeatherIcon} from 'components/forecast/WeatherIcon';
 import {Text} from 'components/text/Text';
 import {DailyRow, DETAIL_DAY_COUNT, listDailyRows} from 'domain/details/dailyRows';
 import {DetailDefinition} from 'domain/details/detailDefinitions';
+import {formatTitleWithUnit} from 'domain/details/detailSeries';
 import {findHourAt, Forecast} from 'domain/forecast';
 import {getLocalDate} from 'domain/time/localDate';
 import {useFontScale} from 'hooks/useFontScale';
@@ -72,14 +73,16 @@ interface DailyListProps {
 
 export const DailyList: FC<DailyListProps> = ({definition, forecast, timezone}) => {
   const now = useNow();
+  const units = useUnits();
   const today = getLocalDate(now, timezone);
-  const rows = listDailyRows(definition, forecast, today, useUnits());
+  const rows = listDailyRows(definition, forecast, today, units);
   const days = rows.map(({day}) => day);
+  const title = formatTitleWithUnit(rows.length === 1 ? '1 day' : `${rows.length} days`, definition.quantity, units);
   const caption = [...definition.dailyNotes, definition.dailyValue].map(({label}) => label).join(', ');
 
   return (
     <Panel style={{paddingBottom: 8}}>
-      <PanelHeader title={rows.length === 1 ? '1 day' : `${rows.length} days`} detail={upperFirst(caption)} />
+      <PanelHeader title={title} detail={upperFirst(caption)} />
       <Column>
         {rows.map((row, index) => (
           <Fragment key={row.day.date}>

@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {FC, useMemo} from 'react';
 
-import {TimeSeriesChart} from 'components/charts/TimeSeriesChart';
+import {TimeSeriesChart, TimeSeriesChartProps} from 'components/charts/TimeSeriesChart';
 import {ChartSeries} from 'domain/charts/chartSeries';
 import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
 import {createForecastSeries, getDetailRange} from 'domain/details/detailSeries';
@@ -11,16 +11,15 @@ import {Location} from 'domain/location';
 import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useUnits';
 
-interface DetailChartProps {
+interface DetailChartProps extends Pick<TimeSeriesChartProps, 'isCompact' | 'onPress'> {
   variable: DetailVariable;
   location: Location;
   forecast: Forecast;
   /** A station's readings, with the `observed` appearance. */
   observations?: ChartSeries;
-  isCompact?: boolean;
 }
 
-export const DetailChart: FC<DetailChartProps> = ({variable, location, forecast, observations, isCompact}) => {
+export const DetailChart: FC<DetailChartProps> = ({variable, location, forecast, observations, ...chartProps}) => {
   const units = useUnits();
   const definition = DETAIL_DEFINITIONS[variable];
   const {start, end} = getDetailRange(useNow(), location.timezone);
@@ -38,7 +37,7 @@ export const DetailChart: FC<DetailChartProps> = ({variable, location, forecast,
       range={range}
       location={location}
       units={units}
-      isCompact={isCompact}
+      {...chartProps}
     />
   );
 };

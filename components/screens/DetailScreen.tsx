@@ -6,16 +6,14 @@ import {Screen, ScreenScrollView} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
 import {DailyList} from 'components/details/DailyList';
 import {DetailChart} from 'components/details/DetailChart';
-import {DETAIL_OPTIONS} from 'components/details/detailOptions';
+import {DetailChips} from 'components/details/DetailChips';
 import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {ForecastSources} from 'components/forecast/ForecastSources';
 import {ForecastStatus} from 'components/forecast/ForecastStatus';
-import {ChipRow} from 'components/form/ChipRow';
 import {Text} from 'components/text/Text';
 import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
-import {DETAIL_HOUR_COUNT} from 'domain/details/detailSeries';
+import {DETAIL_HOUR_COUNT, formatTitleWithUnit} from 'domain/details/detailSeries';
 import {DetailVariable} from 'domain/detailVariable';
-import {getDisplayUnit} from 'domain/units';
 import {useForecast} from 'hooks/useForecast';
 import {useSelectedLocation} from 'hooks/useSelectedDashboard';
 import {useUnits} from 'hooks/useUnits';
@@ -28,18 +26,19 @@ export const DetailScreen: FC<RootScreenProps<'detail'>> = ({navigation, route})
   const units = useUnits();
   const forecastResult = useForecast(location);
   const forecast = forecastResult.forecasts.find(({provider}) => provider === route.params.provider) ?? forecastResult.forecast;
+  const chartTitle = formatTitleWithUnit(`${DETAIL_HOUR_COUNT} hours`, definition.quantity, units);
   const handleVariableChange = useCallback((value: DetailVariable) => navigation.setParams({variable: value}), [navigation]);
 
   return (
     <Screen>
       <ScreenHeader title={definition.title} subtitle={location.name} />
       <ScreenScrollView>
-        <ChipRow label="Weather detail" options={DETAIL_OPTIONS} value={variable} onChange={handleVariableChange} />
+        <DetailChips value={variable} onChange={handleVariableChange} />
         <ForecastBanner location={location} />
         {forecast ? (
           <>
             <Panel>
-              <PanelHeader title={`${DETAIL_HOUR_COUNT} hours`} detail={getDisplayUnit(definition.quantity, units).label} />
+              <PanelHeader title={chartTitle} detail="Touch to read a value" />
               <DetailChart variable={variable} location={location} forecast={forecast} />
               {definition.footnote !== undefined && (
                 <Text variant="footnote" color="textSecondary">

@@ -6,7 +6,7 @@ import {Text} from 'components/text/Text';
 import {DISPLAY_UNITS, Units, unitsSchema} from 'domain/units';
 
 const CONTROL_WIDTH = 200;
-const LABEL_WIDTH = 100;
+const LABEL_WIDTH = 106;
 
 interface UnitsPickerProps {
   value: Units;

@@ -12,7 +12,7 @@ import {convertToDisplayUnit, Quantity, Units} from 'domain/units';
 // Sizes at a font scale of 1. Text is not measured: CHARACTER_WIDTH is an upper estimate.
 const LABEL_HEIGHT = 16;
 const CHARACTER_WIDTH = 8;
-const MIN_TIME_TICK_SPACING = 32;
+const MIN_TIME_TICK_SPACING = 30;
 
 const LABEL_GAP = 6;
 const MIN_RIGHT_MARGIN = 4;
@@ -90,9 +90,12 @@ const positionTicks = (axis: ValueAxis, plot: Box): ChartGeometry['leftTicks'] =
 const addLabelBoxes = (series: SeriesGeometry[], plot: Box, fontScale: number): SeriesGeometry[] => {
   const labelledSeries: SeriesGeometry[] = [];
   for (const item of series) {
+    const isFilled = item.appearance === 'bars';
     const labelBox = findLabelBox({
       size: {width: Math.min(estimateLabelWidth(item.label, fontScale), plot.width), height: LABEL_HEIGHT * fontScale},
-      line: item.segments.flat(),
+      // A bar of zero height is invisible.
+      line: item.segments.flat().filter(({y}) => !isFilled || y < plot.y + plot.height),
+      isFilled,
       otherLines: series.filter(other => other !== item).flatMap(({segments}) => segments.flat()),
       occupiedBoxes: labelledSeries.flatMap(other => other.labelBox ?? []),
       plot,

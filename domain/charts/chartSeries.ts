@@ -74,6 +74,10 @@ export const getUnitSymbol = (quantity: Quantity, units: Units): string => {
   return suffix.startsWith(' ') ? '' : suffix;
 };
 
+/** "16°" or "21", for a value whose unit is named elsewhere. */
+export const formatWithSymbol = (value: number | null, quantity: Quantity, units: Units): string =>
+  getUnitSymbol(quantity, units) ? formatQuantity(value, quantity, units) : formatNumber(value, quantity, units);
+
 export interface SeriesReading extends Pick<ChartSeries, 'label' | 'appearance'> {
   /** "21" or "16°" */
   valueText: string;
@@ -86,8 +90,7 @@ export const readSeriesAt = ({label, appearance, quantity, points}: ChartSeries,
   if (value === null) {
     return {label, appearance, valueText: MISSING_VALUE_TEXT, unitText: ''};
   }
-  const symbol = getUnitSymbol(quantity, units);
-  const unitName = symbol ? '' : getDisplayUnit(quantity, units).suffix;
+  const unitName = getUnitSymbol(quantity, units) ? '' : getDisplayUnit(quantity, units).suffix;
   const directionText = direction === null ? '' : ` ${formatCompassDirection(direction)}`;
-  return {label, appearance, valueText: formatNumber(value, quantity, units) + symbol, unitText: unitName + directionText};
+  return {label, appearance, valueText: formatWithSymbol(value, quantity, units), unitText: unitName + directionText};
 };

@@ -20,6 +20,8 @@ export interface Box extends Coordinate {
 interface LabelRequest {
   size: Pick<Box, 'width' | 'height'>;
   line: Coordinate[];
+  /** The area below `line` is drawn, so the label must not cover it. */
+  isFilled: boolean;
   otherLines: Coordinate[];
   occupiedBoxes: Box[];
   plot: Box;
@@ -31,7 +33,7 @@ const isOverlapping = (first: Box, second: Box): boolean =>
   first.y < second.y + second.height &&
   second.y < first.y + first.height;
 
-const listCandidates = (x: number, {size, line, otherLines, occupiedBoxes, plot}: LabelRequest): {box: Box; score: number}[] => {
+const listCandidates = (x: number, {size, line, isFilled, otherLines, occupiedBoxes, plot}: LabelRequest): {box: Box; score: number}[] => {
   const listCoveredYs = (points: Coordinate[]): number[] =>
     points.filter(point => x <= point.x && point.x <= x + size.width).map(({y}) => y);
   const ownYs = listCoveredYs(line);
@@ -41,11 +43,10 @@ const listCandidates = (x: number, {size, line, otherLines, occupiedBoxes, plot}
   const otherYs = listCoveredYs(otherLines);
   const top = Math.min(...ownYs);
   const bottom = Math.max(...ownYs);
+  const above = {y: top - LINE_CLEARANCE - size.height, separation: Math.min(...otherYs) - top};
+  const below = {y: bottom + LINE_CLEARANCE, separation: bottom - Math.max(...otherYs)};
 
-  return [
-    {y: top - LINE_CLEARANCE - size.height, separation: Math.min(...otherYs) - top},
-    {y: bottom + LINE_CLEARANCE, separation: bottom - Math.max(...otherYs)},
-  ].map(({y, separation}) => {
+  return (isFilled ? [above] : [above, below]).map(({y, separation}) => {
     const box = {...size, x, y: clamp(y, plot.y, plot.y + plot.height - size.height)};
     const overlapCount = occupiedBoxes.filter(occupiedBox => isOverlapping(box, occupiedBox)).length;
     const penalty = SLOPE_PENALTY * (bottom - top) + CLAMP_PENALTY * Math.abs(box.y - y) + OVERLAP_PENALTY * overlapCount;

@@ -1,6 +1,7 @@
 import {scaleLinear} from 'd3-scale';
 
 import {computeValueDomain} from 'domain/charts/chartAxes';
+import {formatWithSymbol} from 'domain/charts/chartSeries';
 import {DetailDefinition} from 'domain/details/detailDefinitions';
 import {Forecast, ForecastDay} from 'domain/forecast';
 import {addDays, LocalDate} from 'domain/time/localDate';
@@ -36,13 +37,12 @@ export const listDailyRows = (
     const label = day.date === today ? 'Today' : `${formatWeekday(day.date)} ${Number(day.date.slice(-2))}`;
     const notes = dailyNotes.map(note => ({label: note.label, text: note.format({day, previousDay, units})}));
     const value = day[dailyValue.field];
-    const valueText = formatQuantity(value, quantity, units);
-    const cells = [...notes, {label: dailyValue.label, text: valueText}];
+    const cells = [...notes, {label: dailyValue.label, text: formatQuantity(value, quantity, units)}];
     return {
       day,
       label,
       noteTexts: notes.map(({text}) => text),
-      valueText,
+      valueText: formatWithSymbol(value, quantity, units),
       barPercent: value === null ? null : getBarPercent(value),
       description: `${label}: ${cells.map(cell => `${cell.label} ${cell.text}`).join(', ')}`,
     };

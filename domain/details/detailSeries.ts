@@ -3,6 +3,7 @@ import {SeriesDefinition} from 'domain/details/detailDefinitions';
 import {Forecast} from 'domain/forecast';
 import {HOUR_MS, Instant, TimeRange} from 'domain/time/instant';
 import {getDayRange, getLocalDate} from 'domain/time/localDate';
+import {getDisplayUnit, Quantity, Units} from 'domain/units';
 
 export const DETAIL_HOUR_COUNT = 48;
 
@@ -16,3 +17,9 @@ export const getDetailRange = (now: Instant, timezone: string): TimeRange => ({
   start: getDayRange(getLocalDate(now, timezone), timezone).start,
   end: (Math.floor(now / HOUR_MS) + 1 + DETAIL_HOUR_COUNT) * HOUR_MS,
 });
+
+/** "48 hours (km/h)" */
+export const formatTitleWithUnit = (title: string, quantity: Quantity, units: Units): string => {
+  const {label} = getDisplayUnit(quantity, units);
+  return label === '' ? title : `${title} (${label})`;
+};
