@@ -99,10 +99,12 @@ const SHADING_BY_KIND: Record<Scene['kind'], {overcastRatio: number; darkenRatio
   thunderstorm: {overcastRatio: 1, darkenRatio: 0.3},
 };
 
+export const mixColors = (first: string, second: string, secondRatio: number): string => Color(first).mix(Color(second), secondRatio).hex();
+
 export const getScenePalette = ({phase, kind}: Scene): ScenePalette => {
   const {overcastRatio, darkenRatio} = SHADING_BY_KIND[kind];
   const palette = mapValues(CLEAR_PALETTES[phase], (color, name) =>
-    Color(color).mix(Color(OVERCAST_PALETTES[phase][name]), overcastRatio).darken(darkenRatio).hex(),
+    mixColors(mixColors(color, OVERCAST_PALETTES[phase][name], overcastRatio), OVERCAST_PALETTES.night.skyTop, darkenRatio),
   );
   return kind === 'snow' ? {...palette, ...SNOW_COVER[phase]} : palette;
 };

@@ -1,4 +1,4 @@
-import {capitalize, omit} from 'es-toolkit';
+import {omit} from 'es-toolkit';
 import {FC, useCallback} from 'react';
 
 import {ACTIVITY_ICONS} from 'components/activities/activityIcons';
@@ -7,12 +7,13 @@ import {Icon} from 'components/core/Icon';
 import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {CARD_DEFINITIONS} from 'components/dashboard/cardDefinitions';
+import {DETAIL_OPTIONS} from 'components/details/detailOptions';
 import {RadioList} from 'components/form/RadioList';
 import {Option} from 'components/form/RadioTarget';
 import {Text} from 'components/text/Text';
 import {ACTIVITY_IDS, ACTIVITY_NAMES} from 'domain/activities/activityId';
 import {CardDraft} from 'domain/dashboard';
-import {DETAIL_VARIABLES} from 'domain/detailVariable';
+import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
 import {Provider} from 'domain/provider';
 import {useDisclosure} from 'hooks/useDisclosure';
 
@@ -23,7 +24,10 @@ const OPTION_DEFINITIONS: Record<
   OptionName,
   {label: string; listChoices: (providers: Provider[]) => readonly Option<string | undefined>[]}
 > = {
-  variable: {label: 'Variable', listChoices: () => DETAIL_VARIABLES.map(value => ({value, label: capitalize(value)}))},
+  variable: {
+    label: 'Variable',
+    listChoices: () => DETAIL_OPTIONS.map(option => ({...option, label: DETAIL_DEFINITIONS[option.value].title})),
+  },
   activityId: {
     label: 'Activity',
     listChoices: () => [
@@ -33,7 +37,7 @@ const OPTION_DEFINITIONS: Record<
   },
   provider: {
     label: 'Provider',
-    listChoices: providers => [{value: undefined, label: 'Auto'}, ...providers.map(({id, name}) => ({value: id, label: name}))],
+    listChoices: providers => [{value: undefined, label: 'Default'}, ...providers.map(({id, name}) => ({value: id, label: name}))],
   },
 };
 

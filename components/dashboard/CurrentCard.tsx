@@ -56,7 +56,7 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
           {`High ${formatTemp(day?.tempMax)} · Low ${formatTemp(day?.tempMin)}`}
         </Text>
       </Touchable>
-      <Row justify="space-between" wrap style={{columnGap: 4}}>
+      <Row justify="space-between" wrap style={{columnGap: 4, marginTop: 4}}>
         <Measurement label="Feels like" value={hour?.apparentTemp} quantity="temp" detailVariable="temperature" />
         <Measurement
           label={windDir === null ? 'Wind' : `Wind ${formatCompassDirection(windDir)}`}

@@ -73,7 +73,7 @@ const DailyRow: FC<DailyRowProps> = ({day, days, today, currentTemp}) => {
 
 export const DailyCard: FC<CardProps> = ({card, location, forecast}) => {
   const title = useCardTitle('Daily', {card, location, forecast});
-  const openDetail = useOpenDetail('temperature');
+  const openDetail = useOpenDetail('temperature', card.options.provider);
   const now = useNow();
   const today = getLocalDate(now, location.timezone);
   const days = forecast.daily.filter(({date}) => date >= today).slice(0, MAX_DAY_COUNT);

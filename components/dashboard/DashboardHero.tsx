@@ -1,7 +1,7 @@
 import {FC, PropsWithChildren} from 'react';
 
 import {Column} from 'components/core/Stack';
-import {HeroScene, LANDSCAPE_HEIGHT} from 'components/scenes/HeroScene';
+import {HeroScene, HORIZON_HEIGHT} from 'components/scenes/HeroScene';
 import {SkyTheme} from 'components/scenes/SkyTheme';
 import {ARTWORK_HEIGHT} from 'components/scenes/SkyWeather';
 import {Dashboard} from 'domain/dashboard';
@@ -18,10 +18,10 @@ interface DashboardHeroProps extends PropsWithChildren {
 /** The top of the dashboard, where cards are drawn directly on the background. */
 export const DashboardHero: FC<DashboardHeroProps> = ({backgroundType, scene, startsWithTemperature, isScrolled, children}) => {
   const hasScene = backgroundType === 'scene';
-  const scenePadding = {paddingTop: startsWithTemperature ? 0 : ARTWORK_HEIGHT, paddingBottom: LANDSCAPE_HEIGHT};
+  const scenePadding = {paddingTop: startsWithTemperature ? 0 : ARTWORK_HEIGHT, paddingBottom: HORIZON_HEIGHT};
 
   return (
-    <Column style={{marginHorizontal: -16, marginBottom: -8}}>
+    <Column style={{marginHorizontal: -16, marginBottom: hasScene ? -18 : -4}}>
       {hasScene && <HeroScene scene={scene} isFadedOut={isScrolled} />}
       <Column paddingHorizontal={16} style={hasScene && scenePadding}>
         <SkyTheme isEnabled={backgroundType !== 'plain'}>{children}</SkyTheme>

@@ -28,7 +28,7 @@ const LABEL_CHARACTER_WIDTH = 9;
 
 export const HourlyCard: FC<CardProps> = ({card, location, forecast}) => {
   const title = useCardTitle('Hourly', {card, location, forecast});
-  const openDetail = useOpenDetail('temperature');
+  const openDetail = useOpenDetail('temperature', card.options.provider);
   const now = useNow();
   const units = useUnits();
   const {formatHour} = useTimeFormatter(location.timezone);

@@ -8,9 +8,11 @@ import {CelestialBody, Landscape} from 'components/scenes/shapes';
 import {SKY_CONTENTS, SkyWeather} from 'components/scenes/SkyWeather';
 import {Scene} from 'domain/scene';
 import {useIsMotionAllowed} from 'hooks/useIsMotionAllowed';
-import {getScenePalette, makeTransparent} from 'theme/sceneColors';
+import {getScenePalette, makeTransparent, mixColors} from 'theme/sceneColors';
 
-export const LANDSCAPE_HEIGHT = 60;
+/** The landscape and the pale sky above it, where white text would not be legible. */
+export const HORIZON_HEIGHT = 74;
+const LANDSCAPE_HEIGHT = 60;
 const GROUND_HEIGHT = 300;
 
 interface HeroSceneProps {
@@ -32,8 +34,11 @@ export const HeroScene: FC<HeroSceneProps> = ({scene, isFadedOut}) => {
       <LinearGradient colors={[skyBottom, makeTransparent(skyBottom)]} style={styles.ground} />
       <SceneMotionContext value={isMotionAllowed && !isFadedOut}>
         <Fade isVisible={!isFadedOut} style={styles.shapes}>
-          <LinearGradient colors={[skyBottom, horizon]} locations={[0, 0.6]} style={styles.horizon}>
-            {scene.phase === 'twilight' && SKY_CONTENTS[scene.kind].isSkyVisible && <CelestialBody body="sun" size={LANDSCAPE_HEIGHT} />}
+          <LinearGradient
+            colors={[skyBottom, mixColors(skyBottom, horizon, 0.18), horizon]}
+            locations={[0, 0.25, 0.7]}
+            style={styles.horizon}>
+            {scene.phase === 'twilight' && SKY_CONTENTS[scene.kind].isSkyVisible && <CelestialBody body="sun" size={HORIZON_HEIGHT} />}
           </LinearGradient>
           <SkyWeather scene={scene} palette={palette} />
           <LinearGradient colors={[ground, makeTransparent(ground)]} style={styles.ground} />
@@ -46,7 +51,7 @@ export const HeroScene: FC<HeroSceneProps> = ({scene, isFadedOut}) => {
 
 const styles = StyleSheet.create({
   shapes: {flex: 1, justifyContent: 'flex-end'},
-  horizon: {position: 'absolute', left: 0, right: 0, bottom: 0, height: LANDSCAPE_HEIGHT, paddingLeft: '21%'},
+  horizon: {position: 'absolute', left: 0, right: 0, bottom: 0, height: HORIZON_HEIGHT, paddingLeft: '20%', paddingTop: 4},
   // The overlap of one point prevents a seam at fractional pixel positions.
   ground: {position: 'absolute', left: 0, right: 0, bottom: 1 - GROUND_HEIGHT, height: GROUND_HEIGHT},
 });

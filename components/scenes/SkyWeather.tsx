@@ -76,7 +76,7 @@ export const SkyWeather: FC<SkyWeatherProps> = ({scene: {phase, kind}, palette})
 
   return (
     <View style={[StyleSheet.absoluteFill, {overflow: 'hidden'}]}>
-      {isSkyVisible && phase !== 'day' && <Stars />}
+      {isSkyVisible && phase !== 'day' && <Stars height={ARTWORK_HEIGHT} />}
       {precipitation && <Precipitation type={precipitation} />}
       <View style={{alignSelf: 'flex-end', width: ARTWORK_WIDTH, height: ARTWORK_HEIGHT, transformOrigin: 'right', transform: [{scale}]}}>
         {isSkyVisible && phase !== 'twilight' && (

@@ -9,6 +9,7 @@ import {SCENE_COLORS} from 'theme/sceneColors';
 
 const TILE_HEIGHT = 140;
 const TILE_COUNT = 3;
+const STARS_PER_LAYER = 10;
 const DOT_PATH = 'v0.1';
 
 /** The far layer is thinner, fainter and slower than the near one, which gives depth. */
@@ -22,11 +23,11 @@ const PRECIPITATION_STYLES = {
 };
 export type PrecipitationType = keyof typeof PRECIPITATION_STYLES;
 
-/** Spreads points evenly over one tile with the R2 low-discrepancy sequence, plus a sine term that hides its lattice. */
-const scatterPoints = (count: number, layerIndex: number, width: number): {x: number; y: number}[] =>
+/** Spreads points evenly over a rectangle with the R2 low-discrepancy sequence, plus a sine term that hides its lattice. */
+const scatterPoints = (count: number, layerIndex: number, width: number, height: number): {x: number; y: number}[] =>
   range(layerIndex * count + 1, (layerIndex + 1) * count + 1).map(index => ({
     x: Math.round(((index * 0.754878) % 1) * width),
-    y: Math.round(((index * 0.56984 + 0.15 * Math.sin(index * index)) % 1) * TILE_HEIGHT),
+    y: Math.round(((index * 0.56984 + 0.15 * Math.sin(index * index)) % 1) * height),
   }));
 
 interface PrecipitationProps {
@@ -39,7 +40,7 @@ export const Precipitation: FC<PrecipitationProps> = ({type}) => {
   const {particlePath, countPerTile, strokeWidth, opacity, durationMs} = PRECIPITATION_STYLES[type];
 
   return LAYER_SCALES.map((scale, layerIndex) => {
-    const points = scatterPoints(countPerTile, layerIndex, width);
+    const points = scatterPoints(countPerTile, layerIndex, width, TILE_HEIGHT);
     const path = range(TILE_COUNT).flatMap(tileIndex => points.map(({x, y}) => `M${x} ${y + tileIndex * TILE_HEIGHT}${particlePath}`));
     return (
       <AnimatedLayer key={scale} animation={createFallAnimation(TILE_HEIGHT, durationMs / scale)} style={{left: 0, bottom: 0}}>
@@ -57,14 +58,18 @@ export const Precipitation: FC<PrecipitationProps> = ({type}) => {
   });
 };
 
-export const Stars: FC = () => {
+interface StarsProps {
+  height: number;
+}
+
+export const Stars: FC<StarsProps> = ({height}) => {
   const {width} = useWindowDimensions();
 
   return LAYER_SCALES.map((scale, layerIndex) => {
-    const path = scatterPoints(11, layerIndex, width).map(({x, y}) => `M${x} ${y}${DOT_PATH}`);
+    const path = scatterPoints(STARS_PER_LAYER, layerIndex, width, height).map(({x, y}) => `M${x} ${y}${DOT_PATH}`);
     return (
       <AnimatedLayer key={scale} animation={createPulseAnimation(2600 * scale)} style={{left: 0, top: 0}}>
-        <Svg width={width} height={TILE_HEIGHT}>
+        <Svg width={width} height={height}>
           <Path
             d={path.join('')}
             stroke={SCENE_COLORS.highlight}

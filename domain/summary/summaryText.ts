@@ -1,6 +1,6 @@
 import {capitalize, compact} from 'es-toolkit';
 
-import {ConditionKind, getCondition} from 'domain/condition';
+import {ConditionKind} from 'domain/condition';
 import {Forecast, listUpcomingHours} from 'domain/forecast';
 import {NextRain, OUTLOOK_HOUR_COUNT} from 'domain/summary/nextRain';
 import {DAY_MS, HOUR_MS, Instant} from 'domain/time/instant';
@@ -32,12 +32,13 @@ export const describeNextRain = (nextRain: NextRain, now: Instant, {formatTime, 
   if (nextRain.status === 'dry') {
     return nextRain.until - now >= DAY_MS ? 'Dry for the next 24 hours' : `Dry until at least ${formatBound(nextRain.until)}`;
   }
-  const condition = getCondition(nextRain.weatherCode, true);
-  const noun = (condition && PRECIPITATION_NOUNS[condition.kind]) ?? 'showers likely';
-  if (nextRain.start > now) {
-    return `Dry until ${formatBound(nextRain.start)}, then ${noun}`;
+  const {start, end, kind, isProbabilityOnly} = nextRain;
+  const noun = (kind && PRECIPITATION_NOUNS[kind]) ?? 'showers';
+  const phrase = isProbabilityOnly ? `${noun} likely` : noun;
+  if (start > now) {
+    return `Dry until ${formatBound(start)}, then ${phrase}`;
   }
-  return `${capitalize(noun)} ${nextRain.end === null ? 'now, with no dry spell in sight' : `until ${formatBound(nextRain.end)}`}`;
+  return `${capitalize(phrase)} ${end === null ? 'now' : `until ${formatBound(end)}`}`;
 };
 
 /** "Gusts up to 50 km/h · UV up to 9". Empty if nothing in the next 24 hours stands out. */

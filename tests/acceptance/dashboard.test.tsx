@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {HOUR_MS} from 'domain/time/instant';
-import {renderAppWithTowns} from 'tests/support/dashboardActions';
+import {listReorderableItems, moveItem, renderAppWithTowns} from 'tests/support/dashboardActions';
 import {connectToDatabaseFile} from 'tests/support/databaseFile';
 import {pressButton, pressByRole, renderApp, restartApp} from 'tests/support/renderApp';
 import {createTestServices} from 'tests/support/testServices';
@@ -13,6 +13,20 @@ let services;
 
 beforeEach(async () => {
   services = await renderAppWithTowns([TOWNS.lisbon], connectToDatabaseFile(createTestServices()));
+});
+
+it('check 5: removing Hourly and moving Astronomy to the top survives a restart', async () => {
+  await pressButton('Edit');
+  await pressButton('Remove Hourly');
+  for (let index = listReorderableItems().indexOf('Astronomy'); index > 0; index--) {
+    await moveItem('Astronomy', 'moveUp');
+  }
+  await pressButton('Save');
+
+  await restartApp(connectToDatabaseFile(services));
+
+  const cardTexts = screen.getAllByText(/^(Astronomy|Feels like|Dry for the next 24 hours|Hourly|Daily)$/);
+  expect(cardTexts.map(text => text.props.children)).toEqual(['Astronomy', 'Feels like', 'Dry for the next 24 hours', 'Daily']);
 });
 
 it('check 6: a picked photo shows behind the cards until photo access is revoked', async () => {
