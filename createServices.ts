@@ -9,6 +9,7 @@ import {openExpoSqliteDriver} from 'device/expoSqliteDriver';
 import {createNetInfoConnectivity} from 'device/netInfoConnectivity';
 import {readRegionSettings} from 'device/regionSettings';
 import {createSystemClock} from 'device/systemClock';
+import {createHttpAnalytics} from 'network/httpAnalytics';
 import {createHttpForecastSource} from 'network/httpForecastSource';
 import {createHttpGeocoder} from 'network/httpGeocoder';
 import {createHttpHazardSource} from 'network/httpHazardSource';
@@ -17,6 +18,7 @@ import {Services} from 'services';
 
 /** The real implementations: the phone's modules and the server behind `client`. */
 export const createServices = (client: ServerClient): Services => ({
+  analytics: createHttpAnalytics(client),
   clock: createSystemClock(),
   connectivity: createNetInfoConnectivity(),
   createUuid: randomUUID,

@@ -20,6 +20,7 @@ export type RootRoutes = {
   astronomy: undefined;
   providerCompare: undefined;
   settings: undefined;
+  about: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -12,5 +12,6 @@ export const settingsSchema = z.object({
   disabledProviderIds: z.array(z.string()).default([]),
   /** Null prefers the server's first provider. */
   preferredProviderId: z.string().nullable().default(null),
+  isAnalyticsEnabled: z.boolean().default(true),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import {Analytics} from 'services/Analytics';
 import {Clock} from 'services/Clock';
 import {Connectivity} from 'services/Connectivity';
 import {Database} from 'services/Database';
@@ -12,6 +13,7 @@ import {SecureStorage} from 'services/SecureStorage';
 
 /** Everything outside the app's own code. An entry point creates the implementations and hands them to `App`. */
 export interface Services {
+  analytics: Analytics;
   clock: Clock;
   connectivity: Connectivity;
   createUuid: () => string;

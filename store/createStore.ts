@@ -2,6 +2,7 @@ import {combineSlices, configureStore, Store, ThunkDispatch, UnknownAction} from
 
 import {Services} from 'services';
 import {api} from 'store/api';
+import {createListeners} from 'store/listeners';
 import {toastSlice} from 'store/toastSlice';
 
 const rootReducer = combineSlices(api, toastSlice);
@@ -15,7 +16,9 @@ export const createStore = (services: Services): AppStore =>
     reducer: rootReducer,
     // The two checks walk every cached forecast hour on each action.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}).concat(api.middleware),
+      getDefaultMiddleware({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false})
+        .prepend(createListeners(services))
+        .concat(api.middleware),
     // The default batches on animation frames, which do not run in the background.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });

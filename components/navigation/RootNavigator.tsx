@@ -1,8 +1,10 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {FC, useMemo} from 'react';
+import {FC, useCallback, useMemo} from 'react';
 
+import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
 import {TabNavigator} from 'components/navigation/TabNavigator';
+import {AboutScreen} from 'components/screens/AboutScreen';
 import {AstronomyScreen} from 'components/screens/AstronomyScreen';
 import {CardEditorScreen} from 'components/screens/CardEditorScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
@@ -11,8 +13,10 @@ import {LocationListScreen} from 'components/screens/LocationListScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
+import {useAppDispatch} from 'hooks/useStore';
 import {useTheme} from 'hooks/useTheme';
 import {RootRoutes} from 'routes';
+import {reportAppOpened} from 'store/appEvents';
 import {useGetSelectedDashboardQuery} from 'store/dashboardsApi';
 import {createNavigationTheme} from 'theme/libraryThemes';
 
@@ -25,10 +29,12 @@ export const RootNavigator: FC = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasLocation = Boolean(useGetSelectedDashboardQuery().data);
+  const dispatch = useAppDispatch();
+  const handleReady = useCallback(() => dispatch(reportAppOpened()), [dispatch]);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+    <NavigationContainer theme={navigationTheme} onReady={handleReady}>
+      <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{headerShown: false}}>
         {hasLocation && (
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
@@ -38,6 +44,7 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="astronomy" component={AstronomyScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
+            <Stack.Screen name="about" component={AboutScreen} />
           </Stack.Group>
         )}
         {!hasLocation && <Stack.Screen name="firstRun" component={FirstRunScreen} />}

@@ -3,6 +3,7 @@ import {FC} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, IconName} from 'components/core/Icon';
+import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
 import {DashboardScreen} from 'components/screens/DashboardScreen';
 import {MoreScreen} from 'components/screens/MoreScreen';
 import {useTheme} from 'hooks/useTheme';
@@ -25,6 +26,7 @@ export const TabNavigator: FC = () => {
 
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenBoundary}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,

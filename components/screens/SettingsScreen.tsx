@@ -2,6 +2,7 @@ import {FC} from 'react';
 
 import {Screen, ScreenScrollView} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
+import {PrivacySettings} from 'components/settings/PrivacySettings';
 import {ProviderSettings} from 'components/settings/ProviderSettings';
 import {UnitSettings} from 'components/settings/UnitSettings';
 
@@ -11,6 +12,7 @@ export const SettingsScreen: FC = () => (
     <ScreenScrollView>
       <UnitSettings />
       <ProviderSettings />
+      <PrivacySettings />
     </ScreenScrollView>
   </Screen>
 );

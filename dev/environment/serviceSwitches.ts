@@ -1,5 +1,6 @@
 import {capitalize, lowerCase} from 'es-toolkit';
 
+import {consoleAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder} from 'dev/fakes/fakeGeocoder';
 import {createLisbonHazardSource} from 'dev/fakes/lisbonHazardSource';
@@ -50,6 +51,7 @@ export const SERVICE_SWITCHES: ServiceSwitch[] = [
     label: 'Search',
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
   },
+  {label: 'Analytics', options: [{label: 'Console', createOverrides: () => ({analytics: consoleAnalytics})}, {label: 'Server'}]},
 ];
 
 export const getSelectedOption = ({label, options}: ServiceSwitch, selections: Selections): ServiceOption =>

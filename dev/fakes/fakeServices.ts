@@ -4,6 +4,7 @@ import {invariant} from 'es-toolkit';
 
 import {createDatabase} from 'database/createDatabase';
 import {listLocations} from 'database/locationRepository';
+import {createFakeAnalytics, FakeAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeClock, FakeClock} from 'dev/fakes/fakeClock';
 import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivity';
 import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
@@ -24,6 +25,7 @@ import {GeocodeResult} from 'types/generated';
 export const FAKE_START_TIME = Date.parse('2026-06-01T05:20:00Z');
 
 export interface FakeServices extends Services {
+  analytics: FakeAnalytics;
   clock: FakeClock;
   connectivity: FakeConnectivity;
   forecastSource: FakeForecastSource;
@@ -39,6 +41,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
   const clock = createFakeClock(now);
   const connectivity = createFakeConnectivity();
   return {
+    analytics: createFakeAnalytics(),
     clock,
     connectivity,
     createUuid: () => randomUUID(),

@@ -1,0 +1,52 @@
+import {TOWNS} from 'dev/fakes/fakeGeocoder';
+import {saveLocation} from 'dev/fakes/fakeServices';
+import {reportAppOpened, reportScreenViewed} from 'store/appEvents';
+import {createStore} from 'store/createStore';
+import {forecastsApi, getForecastKey} from 'store/forecastsApi';
+import {locationsApi} from 'store/locationsApi';
+import {settingsApi} from 'store/settingsApi';
+import {createTestServices} from 'tests/support/testServices';
+
+jest.useFakeTimers();
+
+const setAnalyticsEnabled = isAnalyticsEnabled => settingsApi.endpoints.updateSettings.initiate({isAnalyticsEnabled});
+
+const listTrackedEvents = async (actions, services = createTestServices()) => {
+  const store = createStore(services);
+  for (const action of actions) {
+    store.dispatch(action);
+    await jest.advanceTimersByTimeAsync(10);
+  }
+  return services.analytics.trackedEvents;
+};
+
+it('tracks an added location without its name or coordinates', async () => {
+  const action = locationsApi.endpoints.addLocation.initiate({...TOWNS.lisbon, isCurrent: false});
+
+  expect(await listTrackedEvents([action])).toEqual([{name: 'location_added'}]);
+});
+
+it('tracks only the listed screens', async () => {
+  expect(await listTrackedEvents(['settings', 'map'].map(name => reportScreenViewed(name)))).toEqual([{name: 'map_viewed'}]);
+});
+
+it('does not send the events from while analytics were off after they are turned on', async () => {
+  expect(await listTrackedEvents([setAnalyticsEnabled(false), reportAppOpened(), setAnalyticsEnabled(true)])).toEqual([]);
+});
+
+it('tracks nothing when the setting cannot be read', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.database, 'queryRows').mockRejectedValue(new Error('injected failure'));
+
+  expect(await listTrackedEvents([reportAppOpened()], services)).toEqual([]);
+});
+
+it('tracks one failure for concurrent forecast refreshes', async () => {
+  const services = createTestServices();
+  const refresh = forecastsApi.endpoints.refreshForecasts.initiate(getForecastKey(await saveLocation(services)));
+  services.connectivity.setOnline(false);
+
+  expect(await listTrackedEvents([dispatch => [dispatch(refresh), dispatch(refresh)]], services)).toEqual([
+    {name: 'forecast_request_failed'},
+  ]);
+});

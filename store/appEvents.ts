@@ -1,0 +1,12 @@
+import {createAction} from '@reduxjs/toolkit';
+
+// These actions change no state. They tell the listeners about events that are not endpoint calls.
+
+export const reportAppOpened = createAction('app/opened');
+
+/** The payload is the name of the route. */
+export const reportScreenViewed = createAction<string>('app/screenViewed');
+
+export const reportScreenRenderFailure = createAction('app/screenRenderFailed');
+
+export const reportCardRenderFailure = createAction('app/cardRenderFailed');

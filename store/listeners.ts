@@ -1,0 +1,20 @@
+import {createListenerMiddleware, Middleware} from '@reduxjs/toolkit';
+
+import {logger} from 'logging/logger';
+import {Services} from 'services';
+import {registerAnalyticsListener} from 'store/analyticsListener';
+import {StartListening} from 'store/StartListening';
+
+/** A feature that reacts to other features' actions adds its function here. */
+const LISTENER_REGISTRATIONS: ((startListening: StartListening) => void)[] = [registerAnalyticsListener];
+
+export const createListeners = (services: Services): Middleware => {
+  const {middleware, startListening} = createListenerMiddleware({
+    extra: services,
+    onError: error => logger.warn(`A store listener failed: ${String(error)}`),
+  });
+  for (const registerListener of LISTENER_REGISTRATIONS) {
+    registerListener(startListening as StartListening);
+  }
+  return middleware;
+};
