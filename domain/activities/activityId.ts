@@ -9,3 +9,13 @@ export const ACTIVITY_NAMES: Record<ActivityId, string> = {
   photo: 'Photo',
   stars: 'Stars',
 };
+
+/** Precede a noun in a sentence: "No cycling window". */
+export const ACTIVITY_MODIFIERS: Record<ActivityId, string> = {
+  run: 'running',
+  cycle: 'cycling',
+  hike: 'hiking',
+  drone: 'drone',
+  photo: 'photo',
+  stars: 'stargazing',
+};

@@ -2,8 +2,10 @@
 export const CAPPED_SCORE = 20;
 /** The lowest score of an hour in a window. */
 export const MIN_WINDOW_SCORE = 70;
-export const MIN_GREAT_SCORE = 85;
+const MIN_GREAT_SCORE = 85;
 const MIN_FAIR_SCORE = 50;
+
+export const BAND_MIN_SCORES = [0, CAPPED_SCORE + 1, MIN_FAIR_SCORE, MIN_WINDOW_SCORE, MIN_GREAT_SCORE];
 
 export type ScoreBand = 'unsuitable' | 'poor' | 'fair' | 'good' | 'great';
 
