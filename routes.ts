@@ -1,17 +1,24 @@
 import {NavigatorScreenParams} from '@react-navigation/native';
 import {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import {ActivityId} from 'domain/activities/activityId';
+import {PlanSelection} from 'domain/activities/planSelection';
 import {DetailVariable} from 'domain/detailVariable';
 import {Failure} from 'services/ServiceError';
 
 export type TabRoutes = {
   dashboard: undefined;
+  /** `selection` opens the factor sheet. */
+  activities: {activityId?: ActivityId; selection?: PlanSelection} | undefined;
   more: undefined;
 };
 
 export type RootRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   locationList: undefined;
+  locationRanking: {activityId: ActivityId};
+  activityLimits: {activityId: ActivityId};
+  activityPicker: undefined;
   locationSearch: {positionFailure: Failure} | undefined;
   firstRun: undefined;
   cardEditor: {locationId: string};

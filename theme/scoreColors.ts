@@ -24,3 +24,9 @@ const DARK_SCORE_COLORS: Record<ScoreBand, ScoreColors> = {
 
 export const getScoreColors = (score: number, {isDark}: Theme): ScoreColors =>
   (isDark ? DARK_SCORE_COLORS : LIGHT_SCORE_COLORS)[getScoreBand(score)];
+
+/** Between a rule's ideal range and its limit. */
+export const TOLERATED_RANGE_COLOR = '#EBC66F';
+
+/** Behind white text. */
+export const BEST_WINDOW_GRADIENT = ['#152E57', '#086E80'] as const;

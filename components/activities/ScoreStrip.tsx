@@ -6,6 +6,7 @@ import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {Text} from 'components/text/Text';
 import {describeScore, MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
+import {MISSING_VALUE_TEXT} from 'domain/units';
 import {useTheme} from 'hooks/useTheme';
 import {ColorToken} from 'theme/colors';
 import {RADII} from 'theme/layout';
@@ -47,7 +48,7 @@ const CellLabel: FC<CellLabelProps> = ({cell: {label, score, isDimmed = false}, 
       align="center"
       maxFontSizeMultiplier={1.2}
       style={{color: isFilled ? getScoreColors(score, theme).label : theme.colors.textSecondary}}>
-      {score ?? '–'}
+      {score ?? MISSING_VALUE_TEXT}
     </Text>
   );
 
@@ -83,9 +84,9 @@ export const ScoreStrip: FC<ScoreStripProps> = ({cells, outlines = [], outlineCo
               <Rect
                 key={index}
                 x={index * CELL_WIDTH + 1}
-                y={3}
+                y={4}
                 width={CELL_WIDTH - 2}
-                height={CELL_HEIGHT - 6}
+                height={CELL_HEIGHT - 8}
                 rx={RADII.cell}
                 fill={getScoreColors(cell.score, theme).fill}
                 fillOpacity={cell.isDimmed ? DIMMED_FILL_OPACITY : 1}
@@ -98,11 +99,11 @@ export const ScoreStrip: FC<ScoreStripProps> = ({cells, outlines = [], outlineCo
           key={startIndex}
           style={{
             position: 'absolute',
-            left: startIndex * CELL_WIDTH - 1.5,
-            width: cellCount * CELL_WIDTH + 3,
-            top: 0.5,
-            bottom: 0.5,
-            borderWidth: 1.5,
+            left: startIndex * CELL_WIDTH - 2,
+            width: cellCount * CELL_WIDTH + 4,
+            top: 1,
+            bottom: 1,
+            borderWidth: 2,
             borderRadius: RADII.badge,
             borderColor: theme.colors[outlineColor],
           }}

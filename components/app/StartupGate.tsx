@@ -9,6 +9,7 @@ import {FC, PropsWithChildren, useCallback, useEffect} from 'react';
 import {StatusMessage} from 'components/content/StatusMessage';
 import {Column} from 'components/core/Stack';
 import {useAppDispatch} from 'hooks/useStore';
+import {useListActivitiesQuery} from 'store/activitiesApi';
 import {api} from 'store/api';
 import {useGetSelectedDashboardQuery} from 'store/dashboardsApi';
 import {useGetSettingsQuery} from 'store/settingsApi';
@@ -17,11 +18,11 @@ const FONTS = {Lato_400Regular, Lato_700Bold, Lato_900Black, ...MaterialCommunit
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts, the settings and the selected dashboard are loaded. */
+/** Keeps the splash screen up until the fonts, the settings, the activities and the selected dashboard are loaded. */
 export const StartupGate: FC<PropsWithChildren> = ({children}) => {
   const dispatch = useAppDispatch();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const queries = [useGetSettingsQuery(), useGetSelectedDashboardQuery()];
+  const queries = [useGetSettingsQuery(), useListActivitiesQuery(), useGetSelectedDashboardQuery()];
 
   const isReady = (areFontsLoaded || fontError !== null) && queries.every(query => query.data !== undefined);
   const hasFailed = queries.some(query => query.isError);

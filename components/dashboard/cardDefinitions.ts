@@ -1,5 +1,6 @@
 import {FC} from 'react';
 
+import {BestTimesCard} from 'components/activities/BestTimesCard';
 import {AstronomyCard} from 'components/astronomy/AstronomyCard';
 import {ProviderComparisonCard} from 'components/compare/ProviderComparisonCard';
 import {IconName} from 'components/core/Icon';
@@ -40,6 +41,13 @@ export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
     Component: SummaryCard,
     optionNames: [],
     isHero: true,
+  },
+  activity: {
+    title: 'Best times',
+    description: 'The next windows for your activities',
+    icon: 'run',
+    Component: BestTimesCard,
+    optionNames: ['activityId'],
   },
   hourly: {
     title: 'Hourly',

@@ -4,6 +4,7 @@ import {FC, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
+import {LocationNextWindow} from 'components/activities/LocationNextWindow';
 import {DragHandle} from 'components/content/DragHandle';
 import {Panel} from 'components/content/Panel';
 import {ReorderControls} from 'components/content/ReorderableList';
@@ -82,6 +83,11 @@ export const LocationCard: FC<LocationCardProps> = ({location, controls, onSelec
           <LocationMenu location={location} canDelete={controls.itemCount > 1} />
         </Row>
       </LinearGradient>
+      {forecast && (
+        <Touchable onPress={handlePress} onLongPress={controls.startDrag}>
+          <LocationNextWindow location={location} forecast={forecast} />
+        </Touchable>
+      )}
     </Panel>
   );
 };

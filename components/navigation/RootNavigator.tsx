@@ -5,11 +5,14 @@ import {FC, useCallback, useMemo} from 'react';
 import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
 import {TabNavigator} from 'components/navigation/TabNavigator';
 import {AboutScreen} from 'components/screens/AboutScreen';
+import {ActivityLimitsScreen} from 'components/screens/ActivityLimitsScreen';
+import {ActivityPickerScreen} from 'components/screens/ActivityPickerScreen';
 import {AstronomyScreen} from 'components/screens/AstronomyScreen';
 import {CardEditorScreen} from 'components/screens/CardEditorScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
 import {FirstRunScreen} from 'components/screens/FirstRunScreen';
 import {LocationListScreen} from 'components/screens/LocationListScreen';
+import {LocationRankingScreen} from 'components/screens/LocationRankingScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
@@ -39,6 +42,9 @@ export const RootNavigator: FC = () => {
           <Stack.Group>
             <Stack.Screen name="tabs" component={TabNavigator} />
             <Stack.Screen name="locationList" component={LocationListScreen} />
+            <Stack.Screen name="locationRanking" component={LocationRankingScreen} />
+            <Stack.Screen name="activityLimits" component={ActivityLimitsScreen} />
+            <Stack.Screen name="activityPicker" component={ActivityPickerScreen} />
             <Stack.Screen name="cardEditor" component={CardEditorScreen} />
             <Stack.Screen name="detail" component={DetailScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, IconName} from 'components/core/Icon';
 import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
+import {ActivitiesScreen} from 'components/screens/ActivitiesScreen';
 import {DashboardScreen} from 'components/screens/DashboardScreen';
 import {MoreScreen} from 'components/screens/MoreScreen';
 import {useTheme} from 'hooks/useTheme';
@@ -34,6 +35,7 @@ export const TabNavigator: FC = () => {
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
       <Tabs.Screen name="dashboard" component={DashboardScreen} options={createTabOptions('Dashboard', 'weather-partly-cloudy')} />
+      <Tabs.Screen name="activities" component={ActivitiesScreen} options={createTabOptions('Activities', 'walk')} />
       <Tabs.Screen name="more" component={MoreScreen} options={createTabOptions('More', 'dots-horizontal-circle-outline')} />
     </Tabs.Navigator>
   );

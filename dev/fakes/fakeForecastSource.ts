@@ -14,6 +14,8 @@ const PROVIDERS: Provider[] = [
 export const FORECAST_SCENARIOS = {
   clearAndCalm: () => ({}),
   gustsAllDay: () => ({gust: 50, wind: 32}),
+  moderateGusts: () => ({gust: 33, wind: 20}),
+  eveningShower: ({localHour}) => (localHour === 20 ? {rainProb: 90, precipitation: 2, weatherCode: 80} : {}),
   clearMorning: ({localHour}) =>
     localHour >= 7 && localHour < 10 ? {} : {rainProb: 90, precipitation: 2, cloud: 100, lowMidCloud: 100, weatherCode: 61},
 } satisfies Record<string, ForecastScenario>;

@@ -1,0 +1,32 @@
+import {useDeferredValue, useMemo} from 'react';
+
+import {Activity} from 'domain/activities/activity';
+import {ActivityPlan, planActivity} from 'domain/activities/plan';
+import {createScoringInputs, ScoringInputs} from 'domain/activities/scoringInputs';
+import {Forecast} from 'domain/forecast';
+import {Location} from 'domain/location';
+import {useNow} from 'hooks/useNow';
+
+/** Undefined without a forecast, and in the first render, which must not wait for the astronomy. */
+const useScoringInputs = (location: Location, forecast: Forecast | undefined): ScoringInputs | undefined => {
+  const now = useNow();
+  const hasRendered = useDeferredValue(true, false);
+  return useMemo(
+    () => (hasRendered && forecast ? createScoringInputs({location, forecast, now, alerts: null, nowcastSteps: []}) : undefined),
+    [hasRendered, location, forecast, now],
+  );
+};
+
+export const useActivityPlan = (activity: Activity, location: Location, forecast: Forecast | undefined): ActivityPlan | undefined => {
+  const inputs = useScoringInputs(location, forecast);
+  return useMemo(() => inputs && planActivity(activity, inputs), [activity, inputs]);
+};
+
+export const useActivityPlans = (
+  activities: Activity[],
+  location: Location,
+  forecast: Forecast | undefined,
+): ActivityPlan[] | undefined => {
+  const inputs = useScoringInputs(location, forecast);
+  return useMemo(() => inputs && activities.map(activity => planActivity(activity, inputs)), [activities, inputs]);
+};
