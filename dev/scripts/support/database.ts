@@ -1,7 +1,9 @@
-import {Connection, createConnection} from 'mysql2/promise';
+import {readFileSync} from 'node:fs';
+
+import {Connection, ConnectionOptions, createConnection} from 'mysql2/promise';
 import {z} from 'zod';
 
-import {getDatabaseName, replaceDatabaseName} from 'dev/scripts/support/databaseUrl';
+import {getDatabaseName} from 'dev/scripts/support/databaseUrl';
 import {ScriptError} from 'dev/scripts/support/runScript';
 
 // Only an error that the server sent has `sqlMessage`.
@@ -19,9 +21,27 @@ const convertDriverError = (error: unknown, url: URL): unknown => {
   );
 };
 
+/** Translates the URL parameters of SQLx, so that the scripts connect wherever the server does. */
+export const createConnectionOptions = (url: URL): ConnectionOptions => {
+  const {socket: socketPath, 'ssl-mode': sslMode = '', 'ssl-ca': certificatePath} = Object.fromEntries(url.searchParams);
+  const ssl = {
+    ca: certificatePath && readFileSync(certificatePath),
+    rejectUnauthorized: /^verify/i.test(sslMode),
+    verifyIdentity: /^verify_identity$/i.test(sslMode),
+  };
+  return {
+    uri: new URL('/', url).href,
+    socketPath,
+    ssl: /^(required|verify)/i.test(sslMode) ? ssl : undefined,
+    // Without TLS, a password login to MySQL 8 is encrypted with the server's RSA key.
+    allowPublicKeyRetrieval: true,
+    multipleStatements: true,
+  };
+};
+
 /** Calls `operation` with a connection to the server of `url`, on which no database is selected. */
 export const runWithConnection = async (url: URL, operation: (connection: Connection) => Promise<unknown>): Promise<void> => {
-  const connection = await createConnection({uri: replaceDatabaseName(url, '').href, multipleStatements: true}).catch((error: unknown) => {
+  const connection = await createConnection(createConnectionOptions(url)).catch((error: unknown) => {
     throw convertDriverError(error, url);
   });
   try {

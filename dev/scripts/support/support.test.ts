@@ -1,5 +1,6 @@
 import {findChromium} from 'dev/scripts/support/chromium';
 import {runCommand} from 'dev/scripts/support/commands';
+import {createConnectionOptions} from 'dev/scripts/support/database';
 import {parseDatabaseUrl, replaceDatabaseName} from 'dev/scripts/support/databaseUrl';
 import {assertPortAvailable, parseListenAddress} from 'dev/scripts/support/ports';
 import {startLoopbackServer} from 'tests/support/loopbackServer';
@@ -18,6 +19,17 @@ describe('replaceDatabaseName', () => {
     const url = parseDatabaseUrl('mysql://user:a%23b@127.0.0.1:3307/clearspell?charset=utf8mb4');
 
     expect(replaceDatabaseName(url, 'other').href).toBe('mysql://user:a%23b@127.0.0.1:3307/other?charset=utf8mb4');
+  });
+});
+
+describe('createConnectionOptions', () => {
+  it.each([
+    ['', {uri: 'mysql://root@127.0.0.1/', ssl: undefined, allowPublicKeyRetrieval: true}],
+    ['?socket=/tmp/mysql.sock', {socketPath: '/tmp/mysql.sock'}],
+    ['?ssl-mode=REQUIRED', {ssl: {rejectUnauthorized: false}}],
+    ['?ssl-mode=verify_identity', {ssl: {rejectUnauthorized: true, verifyIdentity: true}}],
+  ])('translates the query "%s"', (query, expected) => {
+    expect(createConnectionOptions(parseDatabaseUrl(`mysql://root@127.0.0.1/clearspell${query}`))).toMatchObject(expected);
   });
 });
 
