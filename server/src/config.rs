@@ -10,6 +10,7 @@ use crate::feeds::FeedConfig;
 use crate::forecast::ProviderConfig;
 use crate::hazards::{BoundaryFileConfig, HazardFeedConfig};
 use crate::lightning::LightningFeedConfig;
+use crate::radar::RadarFeedConfig;
 use crate::rate_limits::TrustedProxy;
 use crate::sources::{DownloadConfig, SourceId};
 
@@ -34,6 +35,8 @@ pub struct Config {
     pub downloads: DownloadConfig,
     #[serde(default)]
     pub providers: Vec<ProviderConfig>,
+    #[serde(default)]
+    pub radar_feeds: Vec<RadarFeedConfig>,
     #[serde(default)]
     pub hazard_feeds: Vec<HazardFeedConfig>,
     #[serde(default)]
@@ -70,6 +73,13 @@ impl Config {
         )?;
         for boundary_file in &mut config.boundary_files {
             boundary_file.location.resolve_path(base_directory);
+        }
+        validate_unique_ids(
+            "radar_feeds",
+            config.radar_feeds.iter().map(|feed| &feed.id),
+        )?;
+        for feed in &mut config.radar_feeds {
+            feed.location.resolve_path(base_directory);
         }
         Ok(config)
     }

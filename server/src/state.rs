@@ -10,8 +10,10 @@ use crate::alerts::Dispatcher;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::forecast::Providers;
+use crate::radar::{RadarFeed, open_radar_feeds};
 use crate::rate_limits::RateLimits;
 use crate::sources::SourceClient;
+use crate::tiles::FieldCache;
 
 #[derive(Debug, thiserror::Error)]
 pub enum StateError {
@@ -28,6 +30,8 @@ pub struct AppState {
     pub providers: Arc<Providers>,
     pub dispatcher: Arc<Dispatcher>,
     pub rate_limits: Arc<RateLimits>,
+    pub radar_feeds: Arc<[Box<dyn RadarFeed>]>,
+    pub field_cache: FieldCache,
     /// Cancelled when the process is asked to stop.
     pub shutdown: CancellationToken,
     /// Tasks that the process awaits after `shutdown` is cancelled.
@@ -39,6 +43,8 @@ impl AppState {
         Ok(Self {
             source_client: SourceClient::new(&config.downloads)?,
             providers: Arc::new(Providers::open(&config.providers, &config.data_directory)),
+            radar_feeds: open_radar_feeds(&config),
+            field_cache: FieldCache::default(),
             config: Arc::new(config),
             pool,
             clock,

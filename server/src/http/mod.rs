@@ -9,12 +9,15 @@ mod geocode;
 mod hazards;
 mod health;
 mod installations;
+mod layers;
 mod lightning;
 mod middleware;
 mod notification_stream;
 mod notifications;
+mod nowcast;
 mod providers;
 mod subscriptions;
+mod tiles;
 
 use axum::Router;
 use utoipa::OpenApi;
@@ -50,6 +53,10 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .routes(routes!(notification_stream::stream_notifications))
         .routes(routes!(analytics::record_analytics_events))
         .routes(routes!(health::get_health))
+        .routes(routes!(layers::list_layers))
+        .routes(routes!(layers::get_layer_value))
+        .routes(routes!(tiles::get_tile))
+        .routes(routes!(nowcast::get_nowcast))
 }
 
 pub fn create_openapi() -> utoipa::openapi::OpenApi {

@@ -13,6 +13,7 @@ use crate::alerts::RetentionJob;
 use crate::forecast::create_forecast_jobs;
 use crate::hazards::create_hazard_jobs;
 use crate::lightning::create_lightning_jobs;
+use crate::radar::create_radar_jobs;
 use crate::rate_limits::RateLimitEvictionJob;
 use crate::state::AppState;
 
@@ -44,6 +45,7 @@ pub trait Job: Send + Sync {
 /// Creating a job must be cheap and do no I/O: `/health` calls this to list them.
 pub fn create_jobs(state: &AppState) -> Vec<Box<dyn Job>> {
     let mut jobs = create_forecast_jobs(state);
+    jobs.extend(create_radar_jobs(state));
     jobs.extend(create_hazard_jobs(state));
     jobs.extend(create_lightning_jobs(state));
     jobs.push(Box::new(RetentionJob(state.clone())));

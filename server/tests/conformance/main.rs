@@ -5,4 +5,5 @@
 )]
 
 mod models;
+mod radar;
 mod support;
