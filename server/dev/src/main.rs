@@ -1,12 +1,14 @@
 //! The production router and jobs, with sample data and a clock handed in.
 
 mod database;
+mod sample_radar;
 mod sample_runs;
 mod sample_weather;
 mod status;
 
 use std::net::SocketAddr;
 use std::path::{Path, PathBuf};
+use std::sync::Arc;
 use std::time::Instant;
 
 use clap::Parser;
@@ -17,6 +19,7 @@ use clearspell_server::state::AppState;
 use clearspell_server::{http, jobs, logging, server};
 use jiff::Timestamp;
 
+use crate::sample_radar::SampleRadar;
 use crate::sample_runs::SampleRunJob;
 
 #[derive(Parser)]
@@ -53,7 +56,10 @@ async fn main() -> anyhow::Result<()> {
         Some(config_path) => Config::from_file(config_path)?,
         None => create_sample_config(sample_directory.path())?,
     };
-    let state = AppState::new(config, pool, clock.clone())?;
+    let mut state = AppState::new(config, pool, clock.clone())?;
+    if arguments.config_path.is_none() {
+        state.radar_feeds = Arc::new([Box::new(SampleRadar::new(clock.clone())?) as _]);
+    }
     let mut all_jobs = match &arguments.config_path {
         Some(_) => Vec::new(),
         None => create_sample_jobs(&state, sample_directory.path()).await?,
