@@ -31,13 +31,16 @@ const OPTION_DEFINITIONS: Record<
   activityId: {
     label: 'Activity',
     listChoices: () => [
-      {value: undefined, label: 'All activities', icon: 'format-list-bulleted'},
+      {value: undefined, label: 'My activities', icon: 'format-list-bulleted'},
       ...ACTIVITY_IDS.map(id => ({value: id, label: ACTIVITY_NAMES[id], icon: ACTIVITY_ICONS[id]})),
     ],
   },
   provider: {
     label: 'Provider',
-    listChoices: providers => [{value: undefined, label: 'Default'}, ...providers.map(({id, name}) => ({value: id, label: name}))],
+    listChoices: providers => [
+      {value: undefined, label: 'Preferred provider'},
+      ...providers.map(({id, name}) => ({value: id, label: name})),
+    ],
   },
 };
 

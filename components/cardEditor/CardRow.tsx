@@ -38,11 +38,11 @@ export const CardRow: FC<CardRowProps> = ({card, controls, providers, onChange, 
         {borderColor: isDragging ? colors.primary : colors.divider},
       ]}>
       <DragHandle itemName={title} controls={controls} />
-      <Icon name={icon} size={20} />
-      <Row flex={1} wrap style={styles.labels}>
-        <Text weight={isDragging ? 'bold' : 'regular'} style={styles.title}>
-          {title}
-        </Text>
+      <Row flex={1} justify="flex-end" wrap style={styles.labels}>
+        <Row gap={12} paddingVertical={4} style={styles.title}>
+          <Icon name={icon} size={20} />
+          <Text weight={isDragging ? 'bold' : 'regular'}>{title}</Text>
+        </Row>
         {optionNames.map(optionName => (
           <CardOptionPicker key={optionName} card={card} optionName={optionName} providers={providers} onChange={onChange} />
         ))}
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   row: {minHeight: 48, borderBottomWidth: StyleSheet.hairlineWidth},
   firstRow: {borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
   draggedRow: {borderRadius: RADII.card, borderWidth: 1, borderBottomWidth: 1, transform: [{scale: 1.03}]},
-  labels: {marginLeft: 12, columnGap: 8},
-  title: {flexGrow: 1, paddingVertical: 4},
+  labels: {columnGap: 8},
+  title: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -30,7 +30,12 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   children,
 }) => (
   <Portal>
-    <Dialog visible dismissable={!hasTextInput} dismissableBackButton style={hasTextInput && {marginBottom: 'auto'}} onDismiss={onCancel}>
+    <Dialog
+      visible
+      dismissable={!hasTextInput}
+      dismissableBackButton
+      style={hasTextInput && {marginTop: 24, marginBottom: 'auto'}}
+      onDismiss={onCancel}>
       <Column gap={12} paddingHorizontal={24}>
         <Text role="heading" variant="title">
           {title}

@@ -9,9 +9,12 @@ import {DetailVariable} from 'domain/detailVariable';
 import {getLocalDate} from 'domain/time/localDate';
 import {formatQuantity, Quantity} from 'domain/units';
 import {useCurrentWeather} from 'hooks/useCurrentWeather';
+import {useFontScale} from 'hooks/useFontScale';
 import {useNow} from 'hooks/useNow';
 import {useOpenDetail} from 'hooks/useOpenDetail';
 import {useUnits} from 'hooks/useUnits';
+
+const MIN_MEASUREMENT_WIDTH = 46;
 
 interface MeasurementProps {
   label: string;
@@ -22,10 +25,11 @@ interface MeasurementProps {
 
 const Measurement: FC<MeasurementProps> = ({label, value = null, quantity, detailVariable}) => {
   const openDetail = useOpenDetail(detailVariable);
+  const minWidth = MIN_MEASUREMENT_WIDTH * useFontScale();
   const text = formatQuantity(value, quantity, useUnits());
 
   return (
-    <Touchable aria-label={`${label} ${text}`} onPress={openDetail}>
+    <Touchable aria-label={`${label} ${text}`} onPress={openDetail} style={{minWidth}}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -53,7 +57,7 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
         </Text>
         <Text>
           {condition && <Text weight="bold">{`${condition.label} · `}</Text>}
-          {`High ${formatTemp(day?.tempMax)} · Low ${formatTemp(day?.tempMin)}`}
+          {`High\u00A0${formatTemp(day?.tempMax)} · Low\u00A0${formatTemp(day?.tempMin)}`}
         </Text>
       </Touchable>
       <Row justify="space-between" wrap style={{columnGap: 4, marginTop: 4}}>
@@ -65,7 +69,7 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
           detailVariable="wind"
         />
         <Measurement label="Humidity" value={hour?.humidity} quantity="percent" detailVariable="rain" />
-        <Measurement label="UV index" value={hour?.uv} quantity="index" detailVariable="uv" />
+        <Measurement label="UV" value={hour?.uv} quantity="index" detailVariable="uv" />
         <Measurement label="Pressure" value={hour?.pressure} quantity="pressure" detailVariable="pressure" />
       </Row>
     </Column>

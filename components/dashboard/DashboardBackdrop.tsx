@@ -36,7 +36,9 @@ export const DashboardBackdrop: FC<DashboardBackdropProps> = ({background: {type
       );
     case 'scene': {
       const {skyTop, skyBottom} = getScenePalette(scene);
-      return <LinearGradient colors={[skyTop, skyBottom, colors.background]} locations={[0, 0.42, 0.9]} style={StyleSheet.absoluteFill} />;
+      // A dark sky would fade to the light background through grey.
+      const bottomColor = scene.phase === 'day' ? colors.background : skyTop;
+      return <LinearGradient colors={[skyTop, skyBottom, bottomColor]} locations={[0, 0.5, 0.9]} style={StyleSheet.absoluteFill} />;
     }
   }
 };

@@ -16,10 +16,9 @@ const FAR_CLOUD_ANIMATION = createDriftAnimation(-14, 12_000);
 export const SunriseScene: FC = () => (
   <SceneMotionContext value={useIsMotionAllowed()}>
     <LinearGradient
-      aria-hidden
       colors={[PALETTE.skyBottom, PALETTE.horizon, SCENE_COLORS.sunriseGlow]}
       locations={[0, 0.58, 0.85]}
-      style={{flexGrow: 1, minHeight: 130, justifyContent: 'flex-end'}}>
+      style={{flexGrow: 1, minHeight: 138, justifyContent: 'flex-end'}}>
       <View style={{position: 'absolute', alignSelf: 'center', bottom: -26}}>
         <CelestialBody body="sun" size={164} />
       </View>

@@ -20,7 +20,7 @@ export const LocationButton: FC = () => {
     <Touchable aria-label={`${title}, change location`} onPress={handlePress} style={{flexShrink: 1}}>
       <Row gap={4}>
         {location.isCurrent && <Icon name="near-me" size={18} />}
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Icon name="chevron-down" />

@@ -7,6 +7,7 @@ import {SceneMotionContext} from 'components/scenes/AnimatedLayer';
 import {CelestialBody, Landscape} from 'components/scenes/shapes';
 import {SKY_CONTENTS, SkyWeather} from 'components/scenes/SkyWeather';
 import {Scene} from 'domain/scene';
+import {useFontScale} from 'hooks/useFontScale';
 import {useIsMotionAllowed} from 'hooks/useIsMotionAllowed';
 import {getScenePalette, makeTransparent, mixColors} from 'theme/sceneColors';
 
@@ -24,14 +25,17 @@ interface HeroSceneProps {
 /** Fills its parent, with the landscape along the bottom edge. The ground extends below the parent, behind the next cards. */
 export const HeroScene: FC<HeroSceneProps> = ({scene, isFadedOut}) => {
   const isMotionAllowed = useIsMotionAllowed();
+  const hasLargeText = useFontScale() > 1;
   const palette = getScenePalette(scene);
   const {skyBottom, horizon, ground} = palette;
 
   return (
     <View testID={`scene-${scene.kind}-${scene.phase}`} aria-hidden style={[StyleSheet.absoluteFill, {pointerEvents: 'none'}]}>
-      {/* Large text can reach down to the pale part of the backdrop, so the hero carries its own sky. */}
-      <LinearGradient colors={[makeTransparent(skyBottom), skyBottom]} locations={[0, 0.5]} style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={[skyBottom, makeTransparent(skyBottom)]} style={styles.ground} />
+      {/* Large text can reach down to the pale part of the backdrop, so it keeps this sky behind it while it scrolls. */}
+      <Fade isVisible={!isFadedOut || hasLargeText} style={StyleSheet.absoluteFill}>
+        <LinearGradient colors={[makeTransparent(skyBottom), skyBottom]} locations={[0, 0.5]} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={[skyBottom, makeTransparent(skyBottom)]} style={styles.ground} />
+      </Fade>
       <SceneMotionContext value={isMotionAllowed && !isFadedOut}>
         <Fade isVisible={!isFadedOut} style={styles.shapes}>
           <LinearGradient

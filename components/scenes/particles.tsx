@@ -9,7 +9,7 @@ import {SCENE_COLORS} from 'theme/sceneColors';
 
 const TILE_HEIGHT = 140;
 const TILE_COUNT = 3;
-const STARS_PER_LAYER = 10;
+const STARS_PER_LAYER = 8;
 const DOT_PATH = 'v0.1';
 
 /** The far layer is thinner, fainter and slower than the near one, which gives depth. */
@@ -62,13 +62,14 @@ interface StarsProps {
   height: number;
 }
 
+/** Only in the right half of the sky: between the temperature's digits, a star would read as a decimal point. */
 export const Stars: FC<StarsProps> = ({height}) => {
-  const {width} = useWindowDimensions();
+  const width = useWindowDimensions().width / 2;
 
   return LAYER_SCALES.map((scale, layerIndex) => {
     const path = scatterPoints(STARS_PER_LAYER, layerIndex, width, height).map(({x, y}) => `M${x} ${y}${DOT_PATH}`);
     return (
-      <AnimatedLayer key={scale} animation={createPulseAnimation(2600 * scale)} style={{left: 0, top: 0}}>
+      <AnimatedLayer key={scale} animation={createPulseAnimation(2600 * scale)} style={{right: 0, top: 0}}>
         <Svg width={width} height={height}>
           <Path
             d={path.join('')}

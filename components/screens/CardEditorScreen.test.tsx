@@ -34,7 +34,7 @@ it("shows the chosen provider's values on a card", async () => {
   await selectPorto();
   await pressButton('Edit');
 
-  await pressButton('Provider for Hourly: Default');
+  await pressButton('Provider for Hourly: Preferred provider');
   await pressByRole('radio', 'ECMWF');
   await pressButton('Save');
 

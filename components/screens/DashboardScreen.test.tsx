@@ -4,7 +4,7 @@ import {CARD_DEFINITIONS} from 'components/dashboard/cardDefinitions';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {DAY_MS} from 'domain/time/instant';
 import {renderAppWithTowns} from 'tests/support/dashboardActions';
-import {advanceClock, pressButton, waitUntilSettled} from 'tests/support/renderApp';
+import {advanceClock, pressButton, restartApp, waitUntilSettled} from 'tests/support/renderApp';
 import {createTestServices} from 'tests/support/testServices';
 
 const renderDashboard = ({town = TOWNS.lisbon, time = '2026-06-01T07:20:00Z', scenario = () => ({})} = {}) => {
@@ -93,7 +93,7 @@ it('shows missing values as dashes', async () => {
 
   expect(screen.getByLabelText('Now: –, rain chance –')).toBeVisible();
   expect(screen.getByLabelText('Today: low –, high –, rain chance –')).toBeVisible();
-  expect(screen.getByLabelText('UV index –')).toBeVisible();
+  expect(screen.getByLabelText('UV –')).toBeVisible();
 });
 
 it('lists 14 days', async () => {
@@ -132,4 +132,13 @@ it('keeps the other cards when one throws', async () => {
 
   expect(screen.getByText("Hourly · Couldn't show this card")).toBeVisible();
   expect(screen.getByRole('heading', {name: 'Daily'})).toBeVisible();
+});
+
+it("reads only the selected location's forecast on a warm start", async () => {
+  const services = await renderAppWithTowns([TOWNS.porto, TOWNS.auckland, TOWNS.lisbon]);
+  const queryRows = jest.spyOn(services.database, 'queryRows');
+
+  await restartApp(services);
+
+  expect(queryRows.mock.calls.filter(([sql]) => sql.includes('forecastCache'))).toHaveLength(1);
 });
