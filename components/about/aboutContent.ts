@@ -46,6 +46,7 @@ export const DATA_CREDITS: Record<string, DataCredit[]> = {
     {title: 'NOAA', description: 'MRMS radar and GOES lightning mapper', url: 'https://www.noaa.gov'},
     {title: 'EUMETNET', description: 'OPERA radar, CC BY 4.0', url: 'https://www.eumetnet.eu'},
     {title: 'Finnish Meteorological Institute', description: 'Radar and lightning, CC BY 4.0', url: 'https://en.ilmatieteenlaitos.fi'},
+    {title: 'Italian Civil Protection Department', description: 'Radar, CC BY-SA 4.0', url: 'https://www.protezionecivile.gov.it'},
     {title: 'Danish Meteorological Institute', description: 'Lightning, CC BY 4.0', url: 'https://www.dmi.dk'},
   ],
   'Alert and hazard data': [
@@ -56,6 +57,10 @@ export const DATA_CREDITS: Record<string, DataCredit[]> = {
     {title: 'GDACS', description: 'Storms, floods and other disasters', url: 'https://www.gdacs.org'},
     {title: 'US Geological Survey', description: 'Earthquakes', url: 'https://earthquake.usgs.gov'},
     {title: 'NASA FIRMS', description: 'Fires seen by satellite', url: 'https://firms.modaps.eosdis.nasa.gov'},
+  ],
+  'Station data': [
+    {title: 'Ecowitt', description: 'Readings from your station', url: 'https://www.ecowitt.net'},
+    {title: 'Weather Underground', description: 'Readings from its station network', url: 'https://www.wunderground.com'},
   ],
   'Places, map and sky': [
     {title: 'GeoNames', description: 'Place names, CC BY 4.0', url: 'https://www.geonames.org'},

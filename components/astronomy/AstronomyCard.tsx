@@ -29,7 +29,7 @@ export const AstronomyCard: FC<CardProps> = ({location}) => {
   const {sunrise, sunset} = useMemo(() => computeSunEvents(today, timezone, location), [today, timezone, location]);
   const moonPhase = useMemo(() => computeMoonPhase(today, timezone), [today, timezone]);
   const goldenHourText = describeNextGoldenHour(now, location, useTimeFormatter(timezone));
-  const columnStyle = {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * useFontScale()};
+  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
   const navigation = useNavigation<RootNavigation>();
   const handlePress = useCallback(() => navigation.navigate('astronomy'), [navigation]);
 
@@ -38,21 +38,21 @@ export const AstronomyCard: FC<CardProps> = ({location}) => {
       <PanelHeader title="Astronomy" onPress={handlePress} />
       <Touchable role="none" accessible={false} onPress={handlePress}>
         <Row gap={16} wrap>
-          <Column style={columnStyle}>
+          <Column style={{flexGrow: 1, flexBasis}}>
             <SunPath date={today} location={location} height={64} />
             <Row justify="space-between" gap={4}>
               <LabelledValue label="Sunrise" value={formatEvent(sunrise)} variant="label" />
               <LabelledValue label="Sunset" value={formatEvent(sunset)} variant="label" align="right" />
             </Row>
           </Column>
-          <Column gap={12} style={columnStyle}>
+          <Column gap={12} style={{flexGrow: 3, flexBasis}}>
             <Row gap={8}>
               <Icon name="weather-sunset" size={28} color="statusLimit" />
-              <LabelledValue label="Golden hour" value={goldenHourText} />
+              <LabelledValue label="Golden hour" value={goldenHourText} variant="label" />
             </Row>
             <Row gap={8}>
               <MoonPhaseIcon phaseAngle={moonPhase.phaseAngle} lat={location.lat} size={28} />
-              <LabelledValue label={moonPhase.name} value={`${Math.round(moonPhase.illuminationPercent)}% lit`} />
+              <LabelledValue label={moonPhase.name} value={`${Math.round(moonPhase.illuminationPercent)}% lit`} variant="label" />
             </Row>
           </Column>
         </Row>

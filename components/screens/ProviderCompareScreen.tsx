@@ -41,7 +41,7 @@ const ProviderBanners: FC<ProviderBannersProps> = ({result: {forecast, forecasts
   }
   return providers.slice(1).map(({id, name}) => {
     const fetchedAt = forecasts.find(({provider}) => provider === id)?.fetchedAt;
-    const description = fetchedAt === undefined ? 'It is left out' : 'Showing its last forecast';
+    const description = fetchedAt === undefined ? 'Not in this comparison' : 'Showing its last forecast';
     return (
       fetchedAt !== forecast?.fetchedAt && (
         <Banner
