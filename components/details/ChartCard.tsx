@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {FC, useCallback} from 'react';
+import {FC} from 'react';
 
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {CardProps} from 'components/dashboard/CardProps';
@@ -7,13 +6,12 @@ import {useCardTitle} from 'components/dashboard/useCardTitle';
 import {DetailChart} from 'components/details/DetailChart';
 import {DETAIL_DEFINITIONS} from 'domain/details/detailDefinitions';
 import {DETAIL_HOUR_COUNT} from 'domain/details/detailSeries';
-import {RootNavigation} from 'routes';
+import {useOpenDetail} from 'hooks/useOpenDetail';
 
 export const ChartCard: FC<CardProps> = ({card, location, forecast}) => {
   const {variable = 'temperature', provider} = card.options;
   const title = useCardTitle(DETAIL_DEFINITIONS[variable].title, {card, location, forecast});
-  const navigation = useNavigation<RootNavigation>();
-  const handlePress = useCallback(() => navigation.navigate('detail', {variable, provider}), [navigation, variable, provider]);
+  const handlePress = useOpenDetail(variable, provider);
 
   return (
     <Panel>
