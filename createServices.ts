@@ -9,10 +9,13 @@ import {openExpoSqliteDriver} from 'device/expoSqliteDriver';
 import {createNetInfoConnectivity} from 'device/netInfoConnectivity';
 import {readRegionSettings} from 'device/regionSettings';
 import {createSystemClock} from 'device/systemClock';
+import {WebViewMapPage} from 'device/WebViewMapPage';
 import {createHttpAnalytics} from 'network/httpAnalytics';
 import {createHttpForecastSource} from 'network/httpForecastSource';
 import {createHttpGeocoder} from 'network/httpGeocoder';
 import {createHttpHazardSource} from 'network/httpHazardSource';
+import {createHttpNowcastSource} from 'network/httpNowcastSource';
+import {createHttpTileSource} from 'network/httpTileSource';
 import {ServerClient} from 'network/serverClient';
 import {Services} from 'services';
 
@@ -26,9 +29,12 @@ export const createServices = (client: ServerClient): Services => ({
   forecastSource: createHttpForecastSource(client),
   geocoder: createHttpGeocoder(client),
   hazardSource: createHttpHazardSource(client, readRegionSettings().languageTag),
+  mapHost: {Page: WebViewMapPage},
+  nowcastSource: createHttpNowcastSource(client),
   photoLibrary: expoPhotoLibrary,
   photoStorage: expoPhotoStorage,
   positionSource: expoPositionSource,
   regionSettings: readRegionSettings(),
   secureStorage: expoSecureStorage,
+  tileSource: createHttpTileSource(client),
 });

@@ -41,6 +41,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The map page is a build product, which can be absent.
+  {rules: {'import/no-unresolved': ['error', {ignore: ['^assets/map/page\\.html$']}]}},
   {files: ['**/*.config.js'], languageOptions: {globals: {__dirname: 'readonly', __filename: 'readonly'}}},
   {
     files: ['**/*.{ts,tsx}'],

@@ -10,6 +10,8 @@ export type TabRoutes = {
   dashboard: undefined;
   /** `selection` opens the factor sheet. */
   activities: {activityId?: ActivityId; selection?: PlanSelection} | undefined;
+  /** `locationId` is the saved location on which the map centres. */
+  map: {locationId: string} | undefined;
   more: undefined;
 };
 

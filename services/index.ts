@@ -5,11 +5,14 @@ import {Database} from 'services/Database';
 import {ForecastSource} from 'services/ForecastSource';
 import {Geocoder} from 'services/Geocoder';
 import {HazardSource} from 'services/HazardSource';
+import {MapHost} from 'services/MapHost';
+import {NowcastSource} from 'services/NowcastSource';
 import {PhotoLibrary} from 'services/PhotoLibrary';
 import {PhotoStorage} from 'services/PhotoStorage';
 import {PositionSource} from 'services/PositionSource';
 import {RegionSettings} from 'services/RegionSettings';
 import {SecureStorage} from 'services/SecureStorage';
+import {TileSource} from 'services/TileSource';
 
 /** Everything outside the app's own code. An entry point creates the implementations and hands them to `App`. */
 export interface Services {
@@ -21,9 +24,12 @@ export interface Services {
   forecastSource: ForecastSource;
   geocoder: Geocoder;
   hazardSource: HazardSource;
+  mapHost: MapHost;
+  nowcastSource: NowcastSource;
   photoLibrary: PhotoLibrary;
   photoStorage: PhotoStorage;
   positionSource: PositionSource;
   regionSettings: RegionSettings;
   secureStorage: SecureStorage;
+  tileSource: TileSource;
 }

@@ -10,6 +10,7 @@ import {DailyCard} from 'components/dashboard/DailyCard';
 import {HourlyCard} from 'components/dashboard/HourlyCard';
 import {SummaryCard} from 'components/dashboard/SummaryCard';
 import {ChartCard} from 'components/details/ChartCard';
+import {MapCard} from 'components/map/MapCard';
 import {Card, CardType} from 'domain/card';
 
 interface CardDefinition {
@@ -69,6 +70,13 @@ export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
     icon: 'chart-line',
     Component: ChartCard,
     optionNames: ['variable', 'provider'],
+  },
+  map: {
+    title: 'Map',
+    description: 'The rain radar around this place',
+    icon: 'map-outline',
+    Component: MapCard,
+    optionNames: [],
   },
   astronomy: {
     title: 'Astronomy',

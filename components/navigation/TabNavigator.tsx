@@ -6,6 +6,7 @@ import {Icon, IconName} from 'components/core/Icon';
 import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
 import {ActivitiesScreen} from 'components/screens/ActivitiesScreen';
 import {DashboardScreen} from 'components/screens/DashboardScreen';
+import {MapScreen} from 'components/screens/MapScreen';
 import {MoreScreen} from 'components/screens/MoreScreen';
 import {useTheme} from 'hooks/useTheme';
 import {TabRoutes} from 'routes';
@@ -36,6 +37,7 @@ export const TabNavigator: FC = () => {
       }}>
       <Tabs.Screen name="dashboard" component={DashboardScreen} options={createTabOptions('Dashboard', 'weather-partly-cloudy')} />
       <Tabs.Screen name="activities" component={ActivitiesScreen} options={createTabOptions('Activities', 'walk')} />
+      <Tabs.Screen name="map" component={MapScreen} options={createTabOptions('Map', 'map-outline')} />
       <Tabs.Screen name="more" component={MoreScreen} options={createTabOptions('More', 'dots-horizontal-circle-outline')} />
     </Tabs.Navigator>
   );

@@ -3,6 +3,8 @@ import {capitalize, lowerCase} from 'es-toolkit';
 import {consoleAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder} from 'dev/fakes/fakeGeocoder';
+import {createFakeNowcastSource, createNowcast} from 'dev/fakes/fakeNowcastSource';
+import {createFakeTileSource} from 'dev/fakes/fakeTileSource';
 import {createLisbonHazardSource} from 'dev/fakes/lisbonHazardSource';
 import {Services} from 'services';
 
@@ -33,9 +35,20 @@ const FORECAST_SCENARIO_OPTIONS = Object.entries(FORECAST_SCENARIOS).map(([name,
   },
 }));
 
+const FAKE_RADAR_OPTION: ServiceOption = {
+  label: 'Fake, shower soon',
+  isSampleWeather: true,
+  createOverrides: ({clock, connectivity}) => {
+    const nowcastSource = createFakeNowcastSource(connectivity);
+    nowcastSource.setNowcast(createNowcast(clock.getTime(), leadMinutes => Math.max(0, 6 - Math.abs(leadMinutes - 40) / 3)));
+    return {nowcastSource, tileSource: createFakeTileSource(clock, connectivity)};
+  },
+};
+
 /** Each entry is one group of options in the developer menu. */
 export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
+  {label: 'Map layers and nowcast', options: [{label: 'Server'}, FAKE_RADAR_OPTION]},
   {
     label: 'Hazards and lightning',
     options: [

@@ -10,9 +10,12 @@ import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivi
 import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
 import {createFakeHazardSource, FakeHazardSource} from 'dev/fakes/fakeHazardSource';
+import {createFakeMapHost, FakeMapHost} from 'dev/fakes/fakeMapHost';
+import {createFakeNowcastSource, FakeNowcastSource} from 'dev/fakes/fakeNowcastSource';
 import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
 import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
+import {createFakeTileSource, FakeTileSource} from 'dev/fakes/fakeTileSource';
 import {Location} from 'domain/location';
 import {Instant} from 'domain/time/instant';
 import {METRIC_UNITS} from 'domain/units';
@@ -30,10 +33,13 @@ export interface FakeServices extends Services {
   connectivity: FakeConnectivity;
   forecastSource: FakeForecastSource;
   hazardSource: FakeHazardSource;
+  mapHost: FakeMapHost;
+  nowcastSource: FakeNowcastSource;
   photoLibrary: FakePhotoLibrary;
   photoStorage: FakePhotoStorage;
   positionSource: FakePositionSource;
   secureStorage: FakeSecureStorage;
+  tileSource: FakeTileSource;
 }
 
 /** A fake of every service and a real SQLite database, for tests and benchmarks under Node. */
@@ -49,11 +55,14 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     forecastSource: createFakeForecastSource(clock, connectivity),
     geocoder: createFakeGeocoder(connectivity),
     hazardSource: createFakeHazardSource(connectivity),
+    mapHost: createFakeMapHost(),
+    nowcastSource: createFakeNowcastSource(connectivity),
     photoLibrary: createFakePhotoLibrary(),
     photoStorage: createFakePhotoStorage(),
     positionSource: createFakePositionSource(),
     regionSettings: {languageTag: 'en-GB', units: METRIC_UNITS, uses24HourClock: true},
     secureStorage: createFakeSecureStorage(),
+    tileSource: createFakeTileSource(clock, connectivity),
   };
 };
 
