@@ -84,6 +84,7 @@ async fn run_job(state: &AppState, job: &mut dyn Job) -> Result<(), JobError> {
         tracing::debug!(job_id, "another process is running the job");
         return Ok(());
     };
+    status::record_start(&state.pool, &job_id, state.clock.now()).await?;
     let result = job.run().await;
     let error_message = result
         .as_ref()

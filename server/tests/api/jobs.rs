@@ -5,6 +5,7 @@ use clearspell_server::jobs::status::{JobStatus, list_job_statuses};
 use clearspell_server::jobs::{Job, JobError, JobRunner};
 use futures::future::BoxFuture;
 use sqlx::MySqlPool;
+use tokio_util::sync::CancellationToken;
 
 use crate::support::TestApp;
 
@@ -75,4 +76,35 @@ async fn job_is_skipped_while_another_process_holds_its_lock(pool: MySqlPool) {
         .unwrap();
 
     assert!(run_fake_job(&app, Ok(())).await.is_none());
+}
+
+/// Signals that it has started, and never finishes.
+struct EndlessJob(CancellationToken);
+
+impl Job for EndlessJob {
+    fn id(&self) -> String {
+        JOB_ID.to_owned()
+    }
+
+    fn interval(&self) -> Duration {
+        Duration::MAX
+    }
+
+    fn run(&mut self) -> BoxFuture<'_, Result<(), JobError>> {
+        self.0.cancel();
+        Box::pin(std::future::pending())
+    }
+}
+
+#[sqlx::test]
+async fn running_job_is_not_reported_as_interrupted(pool: MySqlPool) {
+    let app = TestApp::new(pool);
+    let start_signal = CancellationToken::new();
+    let mut runner = JobRunner::new(&app.state, vec![Box::new(EndlessJob(start_signal.clone()))]);
+    tokio::spawn(async move { runner.run_all_once().await });
+    start_signal.cancelled().await;
+
+    let statuses = list_job_statuses(&app.state.pool).await.unwrap();
+
+    assert_eq!(statuses[0].last_error, None);
 }
