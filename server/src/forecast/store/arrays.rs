@@ -6,8 +6,8 @@ use std::sync::Arc;
 use serde_json::{Map, json};
 use zarrs::array::codec::{ShuffleCodec, ZstdCodec};
 use zarrs::array::{
-    Array, ArrayBuilder, ArrayShardedReadableExt, ArrayShardedReadableExtCache, CodecOptions,
-    data_type,
+    Array, ArrayBuilder, ArrayShardedExt, ArrayShardedReadableExt, ArrayShardedReadableExtCache,
+    CodecOptions, data_type,
 };
 use zarrs::filesystem::FilesystemStore;
 
@@ -17,11 +17,14 @@ use crate::grid::Field;
 
 const SERIES_PATH: &str = "/series";
 const ZSTD_LEVEL: i32 = 1;
+/// Larger chunks compress faster and better, but a request decompresses a whole chunk.
+const MAX_CELLS_PER_CHUNK: u64 = 3;
 
-/// `[row, column, variable, step]`, with one file for each row and one compressed chunk for each cell.
+/// `[row, column, variable, step]`, with one file for each row, compressed in chunks of a few cells.
 pub struct SeriesArray {
     array: Array<FilesystemStore>,
     shard_indexes: ArrayShardedReadableExtCache,
+    cells_per_chunk: usize,
 }
 
 impl SeriesArray {
@@ -40,7 +43,7 @@ impl SeriesArray {
             MISSING_VALUE,
         );
         builder
-            .subchunk_shape(vec![1, 1, variables, steps])
+            .subchunk_shape(vec![1, count_cells_per_chunk(columns), variables, steps])
             .dimension_names(Some(["row", "column", "variable", "step"]));
         write_metadata(
             builder,
@@ -56,6 +59,9 @@ impl SeriesArray {
         let array = Array::open(open_storage(run_directory)?, SERIES_PATH)?;
         Ok(Self {
             shard_indexes: ArrayShardedReadableExtCache::new(&array),
+            cells_per_chunk: array
+                .subchunk_shape()
+                .map_or(1, |shape| shape[1].get() as usize),
             array,
         })
     }
@@ -73,13 +79,22 @@ impl SeriesArray {
     }
 
     pub fn read_cell(&self, row: usize, column: usize) -> Result<Vec<i16>, StoreError> {
-        let indices = [row as u64, column as u64, 0, 0];
-        Ok(self.array.retrieve_subchunk_opt(
+        let indices = [row as u64, (column / self.cells_per_chunk) as u64, 0, 0];
+        let chunk: Vec<i16> = self.array.retrieve_subchunk_opt(
             &self.shard_indexes,
             &indices,
             &create_codec_options(),
-        )?)
+        )?;
+        let cell_length = chunk.len() / self.cells_per_chunk;
+        Ok(chunk[column % self.cells_per_chunk * cell_length..][..cell_length].to_vec())
     }
+}
+
+/// Zarr requires the chunks to divide their file evenly.
+fn count_cells_per_chunk(column_count: u64) -> u64 {
+    (1..=MAX_CELLS_PER_CHUNK)
+        .rfind(|&count| column_count.is_multiple_of(count))
+        .unwrap_or(1)
 }
 
 /// `[step, row, column]` of one variable, with one file for each step.

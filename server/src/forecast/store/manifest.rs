@@ -9,7 +9,7 @@ use crate::forecast::variable::Variable;
 use crate::grid::LatLonGrid;
 
 /// Describes the arrays of a stored run.
-#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct Manifest {
     /// The name of the run's directory.
     pub id: String,
@@ -25,7 +25,7 @@ pub struct Manifest {
 }
 
 /// The axes of an array.
-#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct Layout {
     pub grid: LatLonGrid,
     /// Ascending, and never empty.

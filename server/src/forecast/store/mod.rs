@@ -65,7 +65,7 @@ struct Publication {
 pub struct RunStore {
     directory: PathBuf,
     current_run: ArcSwapOption<ModelRun>,
-    /// Keeps a slow reload from overwriting the result of a later one.
+    /// Keeps a slow reload from overwriting a run that was published meanwhile.
     reload_lock: Mutex<()>,
 }
 
@@ -104,13 +104,16 @@ impl RunStore {
 
     /// Makes the completely written run that `manifest` describes the current one.
     pub fn publish_run(&self, manifest: Manifest, now: Timestamp) -> Result<(), StoreError> {
+        // Opening it first ensures that no process is directed to an unreadable run.
+        let run = ModelRun::open(self.get_run_directory(&manifest.id), manifest.clone())?;
+        let _guard = self.reload_lock.lock();
         let publication = Publication {
             published_at: now,
             replaced_run_id: self.current_run().map(|run| run.id().to_owned()),
             manifest,
         };
         write_file_atomically(&self.publication_path(), &serde_json::to_vec(&publication)?)?;
-        self.load_published_run()?;
+        self.current_run.store(Some(Arc::new(run)));
         Ok(())
     }
 
@@ -140,7 +143,7 @@ impl RunStore {
         let directory = self.get_run_directory(&manifest.id);
         let is_loaded = self
             .current_run()
-            .is_some_and(|run| run.manifest == manifest);
+            .is_some_and(|run| run.id() == manifest.id);
         if !is_loaded || !directory.exists() {
             self.current_run
                 .store(Some(Arc::new(ModelRun::open(directory, manifest)?)));

@@ -1,3 +1,5 @@
+mod decimal_json;
+
 use std::ops::RangeInclusive;
 use std::sync::Arc;
 
@@ -9,6 +11,7 @@ use serde::{Deserialize, Serialize};
 use tokio::task::spawn_blocking;
 use utoipa::{IntoParams, ToSchema};
 
+use self::decimal_json::serialize_json;
 use super::error::{ApiError, ErrorResponses};
 use super::extract::Query;
 use crate::coordinates::Position;
@@ -75,8 +78,7 @@ pub async fn get_forecast(
         hourly: point_forecast.hourly,
         daily: point_forecast.daily,
     };
-    // `Json` writes through `BytesMut`, which is slower than a `Vec` for this many small writes.
-    let body = serde_json::to_vec(&forecast).map_err(|error| ApiError::Internal(error.into()))?;
+    let body = serialize_json(&forecast).map_err(|error| ApiError::Internal(error.into()))?;
     Ok((
         [
             (CONTENT_TYPE, "application/json"),
