@@ -9,7 +9,7 @@ import {useTheme} from 'hooks/useTheme';
 import {DARK_ICON_COLORS, LIGHT_ICON_COLORS, WeatherIconColors} from 'theme/weatherColors';
 
 // The paths are drawn in a 24 × 24 box.
-export const CLOUD_PATH = 'M6.5 19a4.5 4.5 0 0 1-.4-8.98a6.2 6.2 0 0 1 12.05 1.03A4 4 0 0 1 18 19z';
+const CLOUD_PATH = 'M6.5 19a4.5 4.5 0 0 1-.4-8.98a6.2 6.2 0 0 1 12.05 1.03A4 4 0 0 1 18 19z';
 const SUN_RAYS_PATH = 'M12 2v2M12 20v2M2 12h2M20 12h2M4.9 4.9l1.4 1.4M17.7 17.7l1.4 1.4M4.9 19.1l1.4-1.4M17.7 6.3l1.4-1.4';
 const MOON_PATH = 'M10.5 3.5a8.7 8.7 0 1 0 10 10.5a7.2 7.2 0 0 1-10-10.5z';
 const BOLT_PATH = 'M11.5 12h4l-2.3 4h2.6l-5.8 7.5l1.2-5.2H8.8z';

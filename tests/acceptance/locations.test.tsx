@@ -20,6 +20,7 @@ it('check 1: with location denied, searching for Lisbon opens its default dashbo
   expect(screen.getByRole('heading', {name: 'Lisbon'})).toBeVisible();
   expect(screen.getByText('Sunny · High 15° · Low 15°')).toBeVisible();
   expect(screen.getByText('Dry for the next 24 hours')).toBeVisible();
+  expect(screen.getByRole('heading', {name: 'Best times'})).toBeVisible();
   expect(screen.getByRole('heading', {name: 'Hourly'})).toBeVisible();
   expect(screen.getByRole('heading', {name: 'Daily'})).toBeVisible();
 });
