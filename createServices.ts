@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
 import {createDatabase} from 'database/createDatabase';
+import {expoNotifier} from 'device/expoNotifier';
 import {expoPhotoLibrary} from 'device/expoPhotoLibrary';
 import {expoPhotoStorage} from 'device/expoPhotoStorage';
 import {expoPositionSource} from 'device/expoPositionSource';
@@ -30,6 +31,7 @@ export const createServices = (client: ServerClient): Services => ({
   geocoder: createHttpGeocoder(client),
   hazardSource: createHttpHazardSource(client, readRegionSettings().languageTag),
   mapHost: {Page: WebViewMapPage},
+  notifier: expoNotifier,
   nowcastSource: createHttpNowcastSource(client),
   photoLibrary: expoPhotoLibrary,
   photoStorage: expoPhotoStorage,

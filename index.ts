@@ -3,9 +3,12 @@ import {createElement} from 'react';
 
 import {App} from 'App';
 import {createServices} from 'createServices';
+import {registerBackgroundTask} from 'device/expoBackgroundTask';
 import {createServerClient} from 'network/serverClient';
 import {parseServerUrl} from 'network/serverUrl';
+import {runBackgroundTask} from 'store/backgroundTask';
 
 const services = createServices(createServerClient(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)));
 
+registerBackgroundTask(() => runBackgroundTask(services));
 registerRootComponent(() => createElement(App, {services}));

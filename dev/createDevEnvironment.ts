@@ -27,10 +27,11 @@ export const createDevEnvironment = async (): Promise<DevEnvironment> => {
   await syncServerStatus(client, devStore);
 
   const realServices = createServices(createDevClient(client, devStore));
+  const clock = createDevClock(realServices.clock, devStore);
   const baseServices: Services = {
     ...realServices,
-    ...(Platform.OS === 'web' && createBrowserServices()),
-    clock: createDevClock(realServices.clock, devStore),
+    ...(Platform.OS === 'web' && createBrowserServices(clock)),
+    clock,
     connectivity: createDevConnectivity(realServices.connectivity, devStore),
     database,
   };

@@ -6,6 +6,7 @@ import {ForecastSource} from 'services/ForecastSource';
 import {Geocoder} from 'services/Geocoder';
 import {HazardSource} from 'services/HazardSource';
 import {MapHost} from 'services/MapHost';
+import {Notifier} from 'services/Notifier';
 import {NowcastSource} from 'services/NowcastSource';
 import {PhotoLibrary} from 'services/PhotoLibrary';
 import {PhotoStorage} from 'services/PhotoStorage';
@@ -25,6 +26,7 @@ export interface Services {
   geocoder: Geocoder;
   hazardSource: HazardSource;
   mapHost: MapHost;
+  notifier: Notifier;
   nowcastSource: NowcastSource;
   photoLibrary: PhotoLibrary;
   photoStorage: PhotoStorage;

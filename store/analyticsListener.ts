@@ -1,10 +1,11 @@
 import {isAllOf, isRejectedWithValue, UnknownAction} from '@reduxjs/toolkit';
 
+import {getSettings} from 'database/settingsRepository';
+import {Services} from 'services';
 import {reportAppOpened, reportCardRenderFailure, reportScreenRenderFailure, reportScreenViewed} from 'store/appEvents';
 import {dashboardsApi} from 'store/dashboardsApi';
 import {forecastsApi} from 'store/forecastsApi';
 import {locationsApi} from 'store/locationsApi';
-import {settingsApi} from 'store/settingsApi';
 import {StartListening} from 'store/StartListening';
 import {AnalyticsEvent} from 'types/generated';
 
@@ -28,17 +29,16 @@ const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['screen_render_failed', reportScreenRenderFailure.match],
 ];
 
-/** The only caller of `Analytics.track`. Nothing of the action is passed on, and an event that cannot be sent is dropped. */
+/** The only caller of `Analytics.track`. */
+export const trackEvent = async (name: AnalyticsEvent['name'], {analytics, database}: Services): Promise<void> => {
+  if ((await getSettings(database)).isAnalyticsEnabled) {
+    await analytics.track({name});
+  }
+};
+
+/** Nothing of the action is passed on, and an event that cannot be sent is dropped. */
 export const registerAnalyticsListener = (startListening: StartListening): void => {
   for (const [name, predicate] of EVENT_TRIGGERS) {
-    startListening({
-      predicate,
-      effect: async (_, {dispatch, extra: {analytics}}) => {
-        const settings = await dispatch(settingsApi.endpoints.getSettings.initiate(undefined, {subscribe: false})).unwrap();
-        if (settings.isAnalyticsEnabled) {
-          await analytics.track({name});
-        }
-      },
-    });
+    startListening({predicate, effect: (_, {extra}) => trackEvent(name, extra)});
   }
 };

@@ -1,7 +1,14 @@
 import {CREATE_ACTIVITY_TABLE} from 'database/migrations/activityTable';
+import {CREATE_ALERT_TABLES} from 'database/migrations/alertTables';
 import {CREATE_DASHBOARD_TABLES} from 'database/migrations/dashboardTables';
 import {CREATE_HAZARD_TABLES} from 'database/migrations/hazardTables';
 import {CREATE_STATION_TABLES} from 'database/migrations/stationTables';
 
 /** `PRAGMA user_version` counts the applied scripts. Append new ones; never edit or reorder a released one. */
-export const MIGRATIONS: string[] = [CREATE_STATION_TABLES, CREATE_DASHBOARD_TABLES, CREATE_HAZARD_TABLES, CREATE_ACTIVITY_TABLE];
+export const MIGRATIONS: string[] = [
+  CREATE_STATION_TABLES,
+  CREATE_DASHBOARD_TABLES,
+  CREATE_HAZARD_TABLES,
+  CREATE_ACTIVITY_TABLE,
+  CREATE_ALERT_TABLES,
+];

@@ -1,11 +1,14 @@
+import {BrowserNotifier} from 'dev/browser/BrowserNotifier';
 import {browserPhotoStorage} from 'dev/browser/browserPhotoStorage';
 import {browserSecureStorage} from 'dev/browser/browserSecureStorage';
 import {IframeMapPage} from 'dev/browser/IframeMapPage';
 import {Services} from 'services';
+import {Clock} from 'services/Clock';
 
 /** Stand-ins for the phone's modules that do not work in the browser preview. */
-export const createBrowserServices = (): Partial<Services> => ({
+export const createBrowserServices = (clock: Clock): Partial<Services> => ({
   mapHost: {Page: IframeMapPage},
+  notifier: new BrowserNotifier(clock),
   photoStorage: browserPhotoStorage,
   secureStorage: browserSecureStorage,
 });

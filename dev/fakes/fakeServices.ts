@@ -11,6 +11,7 @@ import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForeca
 import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
 import {createFakeHazardSource, FakeHazardSource} from 'dev/fakes/fakeHazardSource';
 import {createFakeMapHost, FakeMapHost} from 'dev/fakes/fakeMapHost';
+import {FakeNotifier} from 'dev/fakes/fakeNotifier';
 import {createFakeNowcastSource, FakeNowcastSource} from 'dev/fakes/fakeNowcastSource';
 import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
 import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
@@ -34,6 +35,7 @@ export interface FakeServices extends Services {
   forecastSource: FakeForecastSource;
   hazardSource: FakeHazardSource;
   mapHost: FakeMapHost;
+  notifier: FakeNotifier;
   nowcastSource: FakeNowcastSource;
   photoLibrary: FakePhotoLibrary;
   photoStorage: FakePhotoStorage;
@@ -56,6 +58,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     geocoder: createFakeGeocoder(connectivity),
     hazardSource: createFakeHazardSource(connectivity),
     mapHost: createFakeMapHost(),
+    notifier: new FakeNotifier(clock),
     nowcastSource: createFakeNowcastSource(connectivity),
     photoLibrary: createFakePhotoLibrary(),
     photoStorage: createFakePhotoStorage(),
