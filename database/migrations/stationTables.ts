@@ -9,5 +9,29 @@ export const CREATE_STATION_TABLES = `
     secretRef TEXT NOT NULL,
     status TEXT NOT NULL,
     lastSeen INTEGER
-  ) STRICT
+  ) STRICT;
+
+  CREATE TABLE observation (
+    stationId TEXT NOT NULL REFERENCES station (id) ON DELETE CASCADE,
+    time INTEGER NOT NULL,
+    temp REAL,
+    humidity REAL,
+    pressure REAL,
+    windSpeed REAL,
+    windGust REAL,
+    windDir REAL,
+    rainRate REAL,
+    uv REAL,
+    lightningCount INTEGER NOT NULL,
+    lightningKm REAL,
+    PRIMARY KEY (stationId, time)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE dayAheadForecast (
+    locationId TEXT NOT NULL REFERENCES location (id) ON DELETE CASCADE,
+    provider TEXT NOT NULL,
+    time INTEGER NOT NULL,
+    temp REAL NOT NULL,
+    PRIMARY KEY (locationId, time, provider)
+  ) STRICT, WITHOUT ROWID
 `;
