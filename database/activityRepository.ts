@@ -10,10 +10,10 @@ const rowsSchema = z.looseObject({isEnabled: booleanColumnSchema, rules: jsonCol
 export const listActivities = async (executor: SqlExecutor): Promise<Activity[]> =>
   activitySchema.array().parse(rowsSchema.parse(await executor.queryRows('SELECT * FROM activity ORDER BY id')));
 
-export const saveActivity = (transaction: SqlExecutor, activity: Activity): Promise<void> => {
+export const saveActivity = async (transaction: SqlExecutor, activity: Activity): Promise<void> => {
   // An invalid row would make every later `listActivities` fail.
   const {id, isEnabled, rules, availability, minWindowHours} = activitySchema.parse(activity);
-  return transaction.runStatement(
+  await transaction.runStatement(
     'INSERT OR REPLACE INTO activity (id, isEnabled, rules, availability, minWindowHours) VALUES (?, ?, ?, ?, ?)',
     [id, isEnabled, JSON.stringify(rules), JSON.stringify(availability), minWindowHours],
   );

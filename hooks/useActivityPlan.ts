@@ -6,14 +6,16 @@ import {createScoringInputs, ScoringInputs} from 'domain/activities/scoringInput
 import {Forecast} from 'domain/forecast';
 import {Location} from 'domain/location';
 import {useNow} from 'hooks/useNow';
+import {useNowcast} from 'hooks/useNowcast';
 
 /** Undefined without a forecast, and in the first render, which must not wait for the astronomy. */
 const useScoringInputs = (location: Location, forecast: Forecast | undefined): ScoringInputs | undefined => {
   const now = useNow();
+  const nowcast = useNowcast(location);
   const hasRendered = useDeferredValue(true, false);
   return useMemo(
-    () => (hasRendered && forecast ? createScoringInputs({location, forecast, now, alerts: null, nowcastSteps: []}) : undefined),
-    [hasRendered, location, forecast, now],
+    () => (hasRendered && forecast ? createScoringInputs({location, forecast, now, alerts: null, nowcast}) : undefined),
+    [hasRendered, location, forecast, now, nowcast],
   );
 };
 

@@ -32,7 +32,7 @@ export const FactorRow: FC<FactorRowProps> = ({factor, valueRange}) => {
           <Text>{VARIABLE_DEFINITIONS[rule.variable].label}</Text>
           {isFromNowcast && <Tag label="Radar" />}
         </Row>
-        <Row gap={12}>
+        <Row gap={12} style={{marginLeft: 'auto'}}>
           {shownRange && <Text weight="black">{formatValueRange(rule.variable, shownRange, units)}</Text>}
           <FactorStatusLabel status={status} />
         </Row>

@@ -5,9 +5,8 @@ import {createScoreCell, listCellRanges} from 'components/activities/scoreCells'
 import {ScoreStrip} from 'components/activities/ScoreStrip';
 import {StripScrollView} from 'components/activities/StripScrollView';
 import {ScoredHour} from 'domain/activities/hourScore';
-import {listCandidateHours} from 'domain/activities/noWindowCause';
-import {ActivityPlan, listRemainingWindows} from 'domain/activities/plan';
-import {PlanSelection} from 'domain/activities/planSelection';
+import {ActivityPlan} from 'domain/activities/plan';
+import {findFirstRelevantHour, PlanSelection} from 'domain/activities/planSelection';
 import {TimeRange} from 'domain/time/instant';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 
@@ -19,14 +18,11 @@ interface HourStripProps {
   onSelect?: (selection: PlanSelection) => void;
 }
 
-/** One scrolling strip with its hour axis. It opens at the selection, the best window or the first hour that could be one. */
+/** One scrolling strip with its hour axis. */
 export const HourStrip: FC<HourStripProps> = ({plan, hours, selectedRange, onSelect}) => {
   const {location, now} = plan.inputs;
   const {formatTime} = useTimeFormatter(location.timezone);
-  const [focusRange] = listCellRanges(
-    selectedRange ? [selectedRange] : [...listRemainingWindows(plan), ...listCandidateHours(hours, plan)],
-    hours,
-  );
+  const focusTime = (selectedRange ?? findFirstRelevantHour(hours, plan))?.start;
 
   const handleCellPress = useCallback(
     (index: number) => hours[index] && onSelect?.({kind: 'hour', start: hours[index].start}),
@@ -34,7 +30,7 @@ export const HourStrip: FC<HourStripProps> = ({plan, hours, selectedRange, onSel
   );
 
   return (
-    <StripScrollView focusIndex={focusRange?.startIndex ?? 0}>
+    <StripScrollView focusIndex={hours.findIndex(({start}) => start === focusTime)}>
       <HourAxis
         times={hours.map(({start}) => start)}
         timezone={location.timezone}
@@ -43,7 +39,7 @@ export const HourStrip: FC<HourStripProps> = ({plan, hours, selectedRange, onSel
       <ScoreStrip
         cells={hours.map(hour => createScoreCell(hour, formatTime(hour.start), now))}
         outlines={listCellRanges(selectedRange ? [selectedRange] : plan.windows, hours)}
-        outlineColor={selectedRange ? 'primary' : 'text'}
+        outlineKind={selectedRange ? 'selection' : 'window'}
         onCellPress={onSelect && handleCellPress}
       />
     </StripScrollView>

@@ -8,7 +8,6 @@ import {Text} from 'components/text/Text';
 import {describeScore, MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {MISSING_VALUE_TEXT} from 'domain/units';
 import {useTheme} from 'hooks/useTheme';
-import {ColorToken} from 'theme/colors';
 import {RADII} from 'theme/layout';
 import {getScoreColors} from 'theme/scoreColors';
 
@@ -16,6 +15,7 @@ export const CELL_WIDTH = 36;
 export const CELL_HEIGHT = 44;
 const DIMMED_FILL_OPACITY = 0.16;
 const CELL_STYLE = {width: CELL_WIDTH, minWidth: CELL_WIDTH, height: CELL_HEIGHT, justifyContent: 'center'} as const;
+const OUTLINE_STYLES = {window: {color: 'text', width: 1.5}, selection: {color: 'primary', width: 2.5}} as const;
 
 export interface ScoreCell {
   /** Names the hour for screen readers. */
@@ -67,12 +67,12 @@ interface ScoreStripProps {
   /** `null` leaves a column empty. */
   cells: (ScoreCell | null)[];
   outlines?: CellRange[];
-  outlineColor?: ColorToken;
+  outlineKind?: keyof typeof OUTLINE_STYLES;
   onCellPress?: (index: number) => void;
 }
 
 /** A row of hourly scores, each as a colour and a number. */
-export const ScoreStrip: FC<ScoreStripProps> = ({cells, outlines = [], outlineColor = 'text', onCellPress}) => {
+export const ScoreStrip: FC<ScoreStripProps> = ({cells, outlines = [], outlineKind = 'window', onCellPress}) => {
   const theme = useTheme();
 
   return (
@@ -103,9 +103,9 @@ export const ScoreStrip: FC<ScoreStripProps> = ({cells, outlines = [], outlineCo
             width: cellCount * CELL_WIDTH + 4,
             top: 1,
             bottom: 1,
-            borderWidth: 2,
+            borderWidth: OUTLINE_STYLES[outlineKind].width,
             borderRadius: RADII.badge,
-            borderColor: theme.colors[outlineColor],
+            borderColor: theme.colors[OUTLINE_STYLES[outlineKind].color],
           }}
         />
       ))}

@@ -9,9 +9,8 @@ import {StripScrollView} from 'components/activities/StripScrollView';
 import {DayColumn, OffscreenWindowMarkers, WorstValueColumn} from 'components/activities/WeekGridColumns';
 import {Panel} from 'components/content/Panel';
 import {Column, Row} from 'components/core/Stack';
-import {listCandidateHours} from 'domain/activities/noWindowCause';
-import {ActivityPlan, findNextWindow, listPlanHours, listRemainingWindows} from 'domain/activities/plan';
-import {PlanSelection} from 'domain/activities/planSelection';
+import {ActivityPlan, listPlanHours, listRemainingWindows} from 'domain/activities/plan';
+import {findFirstRelevantHour, PlanSelection} from 'domain/activities/planSelection';
 import {Rule} from 'domain/activities/rule';
 import {createWeekGrid, findColumnIndex, WeekGridRow} from 'domain/activities/weekGrid';
 import {formatPlanDay} from 'domain/activities/windowText';
@@ -46,10 +45,7 @@ const WeekStrips: FC<WeekStripsProps> = ({plan, onSelect}) => {
   const {width, onLayout} = useLayoutWidth();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const grid = useMemo(() => createWeekGrid(plan), [plan]);
-  const focusTime = useMemo(
-    () => Math.max(now, (findNextWindow(plan) ?? listCandidateHours(listPlanHours(plan), plan)[0])?.start ?? now),
-    [plan, now],
-  );
+  const focusTime = useMemo(() => findFirstRelevantHour(listPlanHours(plan), plan)?.start, [plan]);
 
   const handleScroll = useCallback(
     ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.x / CELL_WIDTH)),
@@ -60,7 +56,7 @@ const WeekStrips: FC<WeekStripsProps> = ({plan, onSelect}) => {
   const visibleRange = {startIndex: firstVisibleIndex, cellCount: Math.round(width / CELL_WIDTH)};
   return (
     <Column flex={1} onLayout={onLayout}>
-      <StripScrollView focusIndex={findColumnIndex(grid, focusTime)} onScroll={handleScroll}>
+      <StripScrollView focusIndex={findColumnIndex(grid, focusTime ?? now)} onScroll={handleScroll}>
         <HourAxis times={grid.columnTimes} timezone={location.timezone} nowIndex={findColumnIndex(grid, now)} />
         {grid.rows.map(({day, hours}) => (
           <DayStrip key={day.date} plan={plan} day={day} hours={hours} onSelect={onSelect} />

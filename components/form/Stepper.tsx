@@ -8,7 +8,7 @@ import {useFontScale} from 'hooks/useFontScale';
 import {MIN_TARGET_SIZE} from 'theme/layout';
 
 const REPEAT_INTERVAL_MS = 100;
-const MIN_VALUE_WIDTH = 60;
+const MIN_VALUE_WIDTH = 68;
 
 interface StepButtonProps {
   label: string;

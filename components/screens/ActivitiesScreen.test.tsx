@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
+import {createNowcast} from 'dev/fakes/fakeNowcastSource';
 import {DAY_MS} from 'domain/time/instant';
 import {listWindowTexts, openActivity, pressRepeatedly, renderAppWithScenario} from 'tests/support/activityActions';
 import {pressButton, pressByRole, restartApp, user, waitUntilSettled} from 'tests/support/renderApp';
@@ -75,6 +76,16 @@ describe('the factor sheet', () => {
     await pressButton(buttonName);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('says when the nowcast overrides a dry forecast', async () => {
+    const services = createTestServices();
+    services.nowcastSource.setNowcast(createNowcast(services.clock.getTime(), leadMinutes => (leadMinutes === 60 ? 4 : 0)));
+    await renderActivity('Run', clearAndCalm, [TOWNS.lisbon], services);
+
+    await pressButton('Today at 07:00, score 20, Unsuitable');
+
+    expect(screen.getByText(/With rain or snow in the radar nowcast/)).toBeOnTheScreen();
   });
 
   it('moves on to the next window', async () => {

@@ -2,13 +2,14 @@ import {range} from 'es-toolkit';
 import {FC, useCallback, useState} from 'react';
 
 import {ActivityChips} from 'components/activities/ActivityChips';
+import {DayChips} from 'components/activities/DayChips';
 import {RankedLocationRow} from 'components/activities/RankedLocationRow';
 import {Button} from 'components/content/Button';
 import {Disclaimer} from 'components/content/Disclaimer';
 import {ListGroup} from 'components/content/ListGroup';
 import {Screen, ScreenScrollView} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
-import {ChipRow} from 'components/form/ChipRow';
+import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {rankLocations, WindowsByLocationId} from 'domain/activities/locationRanking';
 import {getFirstPlanDate, isNightActivity} from 'domain/activities/plan';
 import {PLAN_DAY_COUNT} from 'domain/activities/scoringInputs';
@@ -33,10 +34,7 @@ export const LocationRankingScreen: FC<RootScreenProps<'locationRanking'>> = ({n
 
   const firstDate = getFirstPlanDate(activityId, selectedLocation, useNow());
   const firstDayLabel = isNightActivity(activityId) ? 'Tonight' : 'Today';
-  const dayOptions = range(PLAN_DAY_COUNT).map(value => ({
-    value,
-    label: value === 0 ? firstDayLabel : formatWeekday(addDays(firstDate, value)),
-  }));
+  const days = range(PLAN_DAY_COUNT).map(index => ({label: index === 0 ? firstDayLabel : formatWeekday(addDays(firstDate, index))}));
 
   const handleBestWindowChange = useCallback(
     (locationId: string, window: ActivityWindow | undefined) => setBestWindows(windows => ({...windows, [locationId]: window})),
@@ -55,8 +53,9 @@ export const LocationRankingScreen: FC<RootScreenProps<'locationRanking'>> = ({n
     <Screen>
       <ScreenHeader title="Best place" />
       <ScreenScrollView>
+        <ForecastBanner location={selectedLocation} />
         <ActivityChips value={activityId} onChange={setActivityId} />
-        <ChipRow label="Day" options={dayOptions} value={dayIndex} onChange={setDayIndex} />
+        <DayChips role="radio" days={days} selectedIndexes={[dayIndex]} onPress={setDayIndex} />
         <ListGroup footer="Ranked by each location's best window, in its local time.">
           {rankLocations(locations, bestWindows).map((location, index) => (
             <RankedLocationRow

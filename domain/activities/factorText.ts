@@ -68,7 +68,7 @@ export const formatLimit = (variable: RuleVariable, limit: number, units: Units)
 export const formatFactor = ({rule: {variable}, value, isFromNowcast}: Factor, units: Units): string => {
   const {kind, label} = VARIABLE_DEFINITIONS[variable];
   if (isFromNowcast) {
-    return 'Rain on the radar';
+    return 'Rain or snow on the radar';
   }
   return kind === 'hazard' ? label : `${label} ${formatVariableValue(variable, value, units)}`;
 };
@@ -83,7 +83,9 @@ export const describeFactorStatus = ({rule: {variable}, value, status}: Factor, 
 
 /** "gusts of 42 km/h" */
 export const describeFactorValue = ({rule: {variable}, value, isFromNowcast}: Factor, units: Units): string =>
-  isFromNowcast ? 'rain in the radar nowcast' : VARIABLE_DEFINITIONS[variable].describeValue(formatVariableValue(variable, value, units));
+  isFromNowcast
+    ? 'rain or snow in the radar nowcast'
+    : VARIABLE_DEFINITIONS[variable].describeValue(formatVariableValue(variable, value, units));
 
 const isAboveIdeal = ({rule, value}: Factor): boolean => value !== null && rule.idealMax !== null && value > rule.idealMax;
 
@@ -105,10 +107,10 @@ const appendUserBound = (sentence: string, factor: Factor, units: Units): string
   return `${sentence} Your ideal is ${formatIdealRange(rule, units)}.`;
 };
 
-const explainMissingVariable = (variable: RuleVariable): Explanation => ({
-  title: `This forecast has no ${lowerFirst(VARIABLE_DEFINITIONS[variable].label)} data`,
-  description: "Hours can't be scored without it. The weather may still be fine.",
-});
+const explainMissingVariable = (variable: RuleVariable): Explanation => {
+  const {label, dataName = lowerFirst(label)} = VARIABLE_DEFINITIONS[variable];
+  return {title: `This forecast has no ${dataName} data`, description: "Hours can't be scored without it. The weather may still be fine."};
+};
 
 /** Explains the score of an hour or a window. */
 export const explainFactors = (factors: Factor[], units: Units): Explanation => {

@@ -34,3 +34,8 @@ export const resolveSelection = ({kind, start}: PlanSelection, plan: ActivityPla
   const hour = day?.hours.find(candidate => candidate.start === start);
   return day && hour && {kind: 'hour', hours: [hour], surroundingHours: day.hours, score: hour.score};
 };
+
+/** Where a strip of `hours` opens: the first remaining hour of a window, or else the first hour that could have been one. */
+export const findFirstRelevantHour = (hours: ScoredHour[], plan: ActivityPlan): ScoredHour | undefined =>
+  hours.find(hour => hour.end > plan.inputs.now && plan.windows.some(window => window.hours.includes(hour))) ??
+  listCandidateHours(hours, plan)[0];

@@ -30,6 +30,8 @@ export interface VariableScale {
 
 interface VariableDefinition {
   label: string;
+  /** Completes "no … data" where the label in lower case does not. */
+  dataName?: string;
   /** A hazard's value is 0 or 1. */
   kind: 'weather' | 'sun' | 'moon' | 'hazard';
   /** Only rules of a variable with a scale can be edited. */
@@ -87,7 +89,14 @@ export const VARIABLE_DEFINITIONS: Record<RuleVariable, VariableDefinition> = {
     describeValue: text => `${text} of rain or snow in an hour`,
   },
   wind: {label: 'Wind', kind: 'weather', scale: WIND_SCALE, tooHighLabel: 'Too windy', describeValue: text => `wind of ${text}`},
-  gust: {label: 'Gusts', kind: 'weather', scale: WIND_SCALE, tooHighLabel: 'Too gusty', describeValue: text => `gusts of ${text}`},
+  gust: {
+    label: 'Gusts',
+    dataName: 'gust',
+    kind: 'weather',
+    scale: WIND_SCALE,
+    tooHighLabel: 'Too gusty',
+    describeValue: text => `gusts of ${text}`,
+  },
   uv: {
     label: 'UV index',
     kind: 'weather',

@@ -1,3 +1,4 @@
+import {createNowcast} from 'dev/fakes/fakeNowcastSource';
 import {HOUR_MS, MINUTE_MS} from 'domain/time/instant';
 import {createTestInputs} from 'tests/support/activityPlans';
 
@@ -57,17 +58,21 @@ describe('hasSevereAlert', () => {
 });
 
 describe('the nowcast', () => {
-  const findEventHour = (rainRates, scenario) => {
-    const nowcastSteps = rainRates.map((rainRate, index) => ({time: EVENT_TIME + index * 5 * MINUTE_MS, rainRate}));
-    return createTestInputs({now: '2025-06-02T10:00Z', nowcastSteps, scenario}).hours.find(hour => hour.time === EVENT_TIME);
+  const findEventHour = (rainRates, options) => {
+    const nowcast = createNowcast(EVENT_TIME, leadMinutes => rainRates[leadMinutes / 5] ?? null);
+    return createTestInputs({now: '2025-06-02T10:00Z', nowcast, ...options}).hours.find(hour => hour.time === EVENT_TIME);
   };
+
+  it('ignores rain that has passed', () => {
+    expect(findEventHour([3, 0, 0], {now: '2025-06-02T10:05Z'}).hasNowcastRain).toBe(false);
+  });
 
   it('replaces the rain of an hour in which it shows rain', () => {
     expect(findEventHour([0, 3, null])).toMatchObject({hasNowcastRain: true, rainProb: 100, precipitation: 1.5});
   });
 
   it('leaves the forecast of an hour in which it is dry', () => {
-    expect(findEventHour([0, 0], () => ({rainProb: 60}))).toMatchObject({hasNowcastRain: false, rainProb: 60});
+    expect(findEventHour([0, 0], {scenario: () => ({rainProb: 60})})).toMatchObject({hasNowcastRain: false, rainProb: 60});
   });
 });
 

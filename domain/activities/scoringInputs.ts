@@ -4,6 +4,8 @@ import {computeIceRisk, computeThunderstormRisk} from 'domain/activities/weather
 import {getHourlyAstronomyReader, HourlyAstronomy} from 'domain/astronomy/hourlyAstronomy';
 import {Forecast, ForecastHour} from 'domain/forecast';
 import {Location} from 'domain/location';
+import {Nowcast, NOWCAST_STEP_MS, NowcastStep} from 'domain/nowcast/nowcast';
+import {isWetStep} from 'domain/nowcast/rainOutlook';
 import {DAY_MS, HOUR_MS, Instant, TimeRange} from 'domain/time/instant';
 import {getInstantAt, getLocalDate} from 'domain/time/localDate';
 import {getUtcOffsetMs} from 'domain/time/utcOffset';
@@ -13,7 +15,6 @@ export const PLAN_DAY_COUNT = 7;
 const PLAN_MARGIN_MS = 36 * HOUR_MS;
 /** 1970-01-04 */
 const FIRST_SUNDAY: Instant = 3 * DAY_MS;
-const MIN_RAIN_RATE = 0.1;
 
 /** An official alert that covers the location. */
 export interface ScoringAlert {
@@ -25,18 +26,13 @@ export interface ScoringAlert {
   capsScore: boolean;
 }
 
-interface NowcastStep {
-  time: Instant;
-  rainRate: number | null;
-}
-
 export interface ScoringSources {
   location: Location;
   forecast: Forecast;
   now: Instant;
   /** Null if it is unknown whether there are any. */
   alerts: ScoringAlert[] | null;
-  nowcastSteps: NowcastStep[];
+  nowcast: Nowcast | null;
 }
 
 /** The value of every rule variable for one hour. */
@@ -60,14 +56,15 @@ export const isAlertActiveDuring = (alert: ScoringAlert, {start, end}: TimeRange
 
 const getNowcastOverrides = (steps: NowcastStep[], {start, end}: TimeRange): Partial<HourInputs> | null => {
   const hourSteps = steps.filter(({time, rainRate}) => time >= start && time < end && rainRate !== null);
-  if (!hourSteps.some(({rainRate}) => (rainRate ?? 0) >= MIN_RAIN_RATE)) {
+  if (!hourSteps.some(isWetStep)) {
     return null;
   }
   return {hasNowcastRain: true, rainProb: 100, precipitation: meanBy(hourSteps, ({rainRate}) => rainRate ?? 0)};
 };
 
 export const createScoringInputs = (sources: ScoringSources): ScoringInputs => {
-  const {location, forecast, now, alerts, nowcastSteps} = sources;
+  const {location, forecast, now, alerts, nowcast} = sources;
+  const nowcastSteps = nowcast?.steps.filter(({time}) => time + NOWCAST_STEP_MS > now) ?? [];
   const getAstronomy = getHourlyAstronomyReader(location);
   const todayStart = getInstantAt(getLocalDate(now, location.timezone), 0, location.timezone);
 

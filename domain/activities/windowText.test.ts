@@ -1,4 +1,5 @@
 import {FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
+import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {describeMissingWindow, describeWindowEnd, formatPlanRange, summarizeWindow} from 'domain/activities/windowText';
 import {createTimeFormatter} from 'domain/time/timeFormatter';
 import {METRIC_UNITS} from 'domain/units';
@@ -15,10 +16,17 @@ it('names a window after midnight by the evening on which its night starts', () 
   ]);
 });
 
+it('does not give a whole polar day the range 00:00–00:00', () => {
+  const plan = createTestPlan('hike', {town: TOWNS.tromso});
+
+  expect(formatPlanRange(plan.windows[0], plan, timeFormatter)).toBe('Today, any time');
+});
+
 it.each([
   [{temp: 19}, 'Dry, light wind, 15–19°.'],
   [{rainProb: 40, wind: 25}, '40% rain chance, breezy, 15°.'],
   [{rainProb: 15, precipitation: 0.4}, '15% rain chance, light wind, 15°.'],
+  [{wind: 35}, 'Dry, windy, 15°.'],
   [{wind: null}, 'Dry, 15°.'],
 ])('summarizes a window that has %j at noon', (values, expectedText) => {
   const {windows} = createTestPlan('run', {scenario: ({localHour}) => (localHour === 12 ? values : {})});

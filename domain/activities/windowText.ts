@@ -14,7 +14,11 @@ import {Units} from 'domain/units';
 
 const MAX_DRY_RAIN_PROB = 20;
 const MAX_DRY_PRECIPITATION_MM = 0.1;
-const MIN_BREEZY_WIND_KMH = 20;
+const WIND_LEVELS = [
+  {minWindKmh: 30, phrase: 'windy'},
+  {minWindKmh: 20, phrase: 'breezy'},
+  {minWindKmh: 0, phrase: 'light wind'},
+];
 
 /** "Today", "Tomorrow" or "Wed"; for a night activity, "Tonight" or "Wed night". */
 export const formatPlanDay = (date: LocalDate, {activity, days, inputs}: ActivityPlan): string => {
@@ -28,10 +32,11 @@ export const formatPlanDay = (date: LocalDate, {activity, days, inputs}: Activit
 export const formatShortPlanDay = (date: LocalDate, plan: ActivityPlan): string =>
   date === plan.days[0]?.date ? formatPlanDay(date, plan) : formatWeekday(date);
 
-/** "Today 07:00–10:00" */
+/** "Today 07:00–10:00", or "Today, any time" for a whole day. */
 export const formatPlanRange = (range: TimeRange, plan: ActivityPlan, {formatTimeRange}: TimeFormatter): string => {
   const day = plan.days.find(({start, end}) => range.start >= start && range.start < end);
-  return `${formatPlanDay(day?.date ?? getLocalDate(range.start, plan.inputs.location.timezone), plan)} ${formatTimeRange(range)}`;
+  const dayText = formatPlanDay(day?.date ?? getLocalDate(range.start, plan.inputs.location.timezone), plan);
+  return range.start === day?.start && range.end === day.end ? `${dayText}, any time` : `${dayText} ${formatTimeRange(range)}`;
 };
 
 /** "Dry, light wind, 14–19°." A variable that is missing for any hour is left out. */
@@ -44,7 +49,7 @@ export const summarizeWindow = ({hours}: ActivityWindow, units: Units): string =
   const hasRainfall = precipitation && precipitation.max >= MAX_DRY_PRECIPITATION_MM;
   const phrases = compact([
     rainProb && (rainProb.max <= MAX_DRY_RAIN_PROB && !hasRainfall ? 'dry' : `${Math.round(rainProb.max)}% rain chance`),
-    wind && (wind.max < MIN_BREEZY_WIND_KMH ? 'light wind' : 'breezy'),
+    wind && WIND_LEVELS.find(({minWindKmh}) => wind.max >= minWindKmh)?.phrase,
     temp && formatValueRange('temp', temp, units),
   ]);
   return phrases.length > 0 ? `${upperFirst(phrases.join(', '))}.` : '';

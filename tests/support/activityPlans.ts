@@ -14,7 +14,7 @@ export const createTestInputs = ({now = '2025-06-02T00:00Z', town = TOWNS.lisbon
     forecast: {...createForecast({now: Date.parse(now), timezone: town.timezone, scenario}), ...forecast},
     now: Date.parse(now),
     alerts: [],
-    nowcastSteps: [],
+    nowcast: null,
     ...sources,
   });
 

@@ -3,8 +3,8 @@ import {FC, useCallback, useState} from 'react';
 
 import {AgreementLabel} from 'components/activities/AgreementLabel';
 import {ComparisonRow, ComparisonTable} from 'components/activities/compare/ComparisonTable';
-import {DayToggles} from 'components/activities/compare/DayToggles';
 import {ScoreBars} from 'components/activities/compare/ScoreBars';
+import {DayChips} from 'components/activities/DayChips';
 import {FactorStatusLabel} from 'components/activities/FactorStatusLabel';
 import {PlanViewProps} from 'components/activities/PlanViewProps';
 import {ScoreBadge} from 'components/activities/ScoreBadge';
@@ -75,7 +75,7 @@ const createRows = ({comparedDays, rules}: DayComparison, viewProps: PlanViewPro
   });
   return [
     {label: 'Window', cells: comparedDays.map(comparedDay => <DayHeading key={comparedDay.day.date} {...viewProps} {...comparedDay} />)},
-    {label: 'By hour', cells: comparedDays.map(({day}) => <ScoreBars key={day.date} hours={day.hours} inputs={plan.inputs} />)},
+    {label: 'By hour', cells: comparedDays.map(({day}) => <ScoreBars key={day.date} day={day} inputs={plan.inputs} />)},
     ...factorRows,
     ...(alternatives.length > 0 ? [{label: 'Forecasts agree', cells: agreementCells}] : []),
   ];
@@ -110,11 +110,17 @@ export const CompareView: FC<PlanViewProps> = props => {
     (dayIndex: number) => setSelectedIndexes(indexes => takeRight(xor(indexes, [dayIndex]), MAX_COMPARED_DAY_COUNT)),
     [],
   );
-  const days = props.plan.days.filter((_, index) => selectedIndexes.includes(index));
+  const {plan} = props;
+  const days = plan.days.filter((_, index) => selectedIndexes.includes(index));
 
   return (
     <>
-      <DayToggles plan={props.plan} selectedIndexes={selectedIndexes} onToggle={handleToggle} />
+      <DayChips
+        role="checkbox"
+        days={plan.days.map(({date}) => ({label: formatShortPlanDay(date, plan)}))}
+        selectedIndexes={selectedIndexes}
+        onPress={handleToggle}
+      />
       {days.length > 0 ? (
         <ComparisonPanel {...props} days={days} />
       ) : (

@@ -9,7 +9,7 @@ import {useLayoutWidth} from 'hooks/useLayoutWidth';
 import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
 
-const LABEL_WIDTH = 75;
+const LABEL_WIDTH = 73;
 const MIN_COLUMN_WIDTH = 63;
 
 export interface ComparisonRow {

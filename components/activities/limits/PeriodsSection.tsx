@@ -19,6 +19,8 @@ const DAY_TYPES: Record<keyof Availability, {title: string; icon: IconName}> = {
   weekends: {title: 'Weekends', icon: 'calendar-weekend-outline'},
 };
 
+const isWholeDay = ({startHour, endHour}: Period): boolean => endHour - startHour === 24;
+
 interface PeriodSteppersProps {
   /** Names the period for screen readers. */
   name: string;
@@ -49,7 +51,7 @@ const PeriodSteppers: FC<PeriodSteppersProps> = ({name, period, index, onChange}
       <Stepper
         label={period.endHour < period.startHour ? 'Until (next day)' : 'Until'}
         accessibilityLabel={`${name} end`}
-        valueText={formatTime(period.endHour * HOUR_MS)}
+        valueText={period.endHour === 24 ? 'Midnight' : formatTime(period.endHour * HOUR_MS)}
         onStep={handleEndStep}
       />
     </Row>
@@ -68,8 +70,8 @@ export const PeriodsSection: FC<PeriodsSectionProps> = ({dayType, availability, 
   const {formatTimeRange} = useTimeFormatter('UTC');
   const {title, icon} = DAY_TYPES[dayType];
   const periods = availability[dayType];
-  const formatPeriod = ({startHour, endHour}: Period): string =>
-    endHour - startHour === 24 ? 'Any time' : formatTimeRange({start: startHour * HOUR_MS, end: endHour * HOUR_MS});
+  const formatPeriod = (period: Period): string =>
+    isWholeDay(period) ? 'Any time' : formatTimeRange({start: period.startHour * HOUR_MS, end: period.endHour * HOUR_MS});
 
   const setPeriods = useCallback(
     (newPeriods: Period[]) => onChange({...availability, [dayType]: newPeriods}),
@@ -93,7 +95,9 @@ export const PeriodsSection: FC<PeriodsSectionProps> = ({dayType, availability, 
       ))}
       {periods.length === 0 && <Text variant="label" color="textSecondary">{`You won't get windows on ${dayType}.`}</Text>}
       <Row justify="space-between" wrap style={{margin: -8}}>
-        {periods.length < MAX_PERIOD_COUNT && <Button variant="text" icon="plus" label="Add hours" onPress={handleAdd} />}
+        {periods.length < MAX_PERIOD_COUNT && !periods.some(isWholeDay) && (
+          <Button variant="text" icon="plus" label="Add hours" onPress={handleAdd} />
+        )}
         {periods.length > 0 && (
           <Button variant="text" label={periods.length === 1 ? "I'm not free" : 'Remove last'} onPress={handleRemove} />
         )}
