@@ -1,0 +1,46 @@
+import {Page} from '@playwright/test';
+
+import {completeFirstRun, selectDeveloperOption} from 'e2e/support/actions';
+import {expect, test} from 'e2e/support/test';
+
+const openActivity = async (page: Page, scenarioLabel: string, activityName: string) => {
+  await completeFirstRun(page);
+  await selectDeveloperOption(page, 'Forecast', scenarioLabel);
+  await page.getByRole('tab', {name: 'Activities'}).click();
+  await page.getByRole('radio', {name: activityName}).click();
+};
+
+const clickButton = async (page: Page, name: string, clickCount = 1) => {
+  for (let count = 0; count < clickCount; count++) {
+    await page.getByRole('button', {name}).click();
+  }
+};
+
+test('check 13: Cycle lists only windows of two hours or more after 17:00 on weekdays', async ({page}) => {
+  const windowRows = page.getByRole('button', {name: 'Both forecasts agree'});
+  await openActivity(page, 'Evening shower', 'Cycle');
+  await expect(windowRows).toHaveCount(14);
+
+  await clickButton(page, 'My limits');
+  await clickButton(page, 'Weekdays');
+  await clickButton(page, 'Increase Weekdays period 1 start', 12);
+  await clickButton(page, 'Shortest window');
+  await clickButton(page, 'Increase Shortest window');
+  await clickButton(page, 'Save');
+
+  await expect(windowRows).toHaveCount(7);
+  await expect(windowRows.filter({hasText: '17:00–20:00'})).toHaveCount(5);
+  await expect(windowRows.filter({hasText: '05:00–20:00'})).toHaveCount(2);
+});
+
+test("check 14: raising Drone's gust limit to 45 km/h adds windows", async ({page}) => {
+  await openActivity(page, 'Moderate gusts', 'Drone');
+  await expect(page.getByRole('heading', {name: 'No drone window this week'})).toBeVisible();
+
+  await clickButton(page, 'Edit my limits');
+  await clickButton(page, 'Increase Gusts: Too gusty at', 10);
+  await expect(page.getByText('Limit 45 km/h')).toBeVisible();
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', {name: 'Both forecasts agree'})).toHaveCount(7);
+});
