@@ -3,6 +3,7 @@ import {CREATE_ALERT_TABLES} from 'database/migrations/alertTables';
 import {CREATE_DASHBOARD_TABLES} from 'database/migrations/dashboardTables';
 import {CREATE_HAZARD_TABLES} from 'database/migrations/hazardTables';
 import {CREATE_STATION_TABLES} from 'database/migrations/stationTables';
+import {CREATE_WINDOW_SUBSCRIPTION_TABLE} from 'database/migrations/windowSubscriptionTable';
 
 /** `PRAGMA user_version` counts the applied scripts. Append new ones; never edit or reorder a released one. */
 export const MIGRATIONS: string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: string[] = [
   CREATE_HAZARD_TABLES,
   CREATE_ACTIVITY_TABLE,
   CREATE_ALERT_TABLES,
+  CREATE_WINDOW_SUBSCRIPTION_TABLE,
 ];
