@@ -1,6 +1,7 @@
 import {maxBy} from 'es-toolkit';
 import {z} from 'zod';
 
+import {Provider} from 'domain/provider';
 import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 
 export const MAX_FRESH_AGE_MS = 30 * MINUTE_MS;
@@ -66,6 +67,10 @@ export const findHourAt = ({hourly}: Forecast, time: Instant): ForecastHour | un
 
 /** The current hour and all later ones. */
 export const listUpcomingHours = ({hourly}: Forecast, now: Instant): ForecastHour[] => hourly.filter(hour => hour.time + HOUR_MS > now);
+
+/** The forecasts of `providers`, in the same order. */
+export const selectProviderForecasts = (forecasts: Forecast[], providers: Provider[]): Forecast[] =>
+  providers.flatMap(({id}) => forecasts.find(({provider}) => provider === id) ?? []);
 
 /**
  * The most recently fetched forecast that has not run out. One refresh gives every provider the same `fetchedAt`, so the first of

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useMemo} from 'react';
 
-import {Forecast, isForecastStale, selectPrimaryForecast} from 'domain/forecast';
+import {Forecast, isForecastStale, selectPrimaryForecast, selectProviderForecasts} from 'domain/forecast';
 import {Location} from 'domain/location';
 import {listEnabledProviders, Provider} from 'domain/provider';
 import {useIsOnline} from 'hooks/useIsOnline';
@@ -38,10 +38,7 @@ export const useForecast = (location: Location): ForecastResult => {
   const refreshState = refreshForecasts.useQueryState(key);
 
   const providers = useMemo(() => listEnabledProviders(cached?.providers ?? [], settings), [cached, settings]);
-  const forecasts = useMemo(
-    () => providers.flatMap(({id}) => cached?.forecasts.find(({provider}) => provider === id) ?? []),
-    [cached, providers],
-  );
+  const forecasts = useMemo(() => selectProviderForecasts(cached?.forecasts ?? [], providers), [cached, providers]);
   const forecast = selectPrimaryForecast(forecasts, now);
 
   const refresh = useCallback(async () => {

@@ -1,5 +1,7 @@
 import {Services} from 'services';
 import {AppDispatch} from 'store/createStore';
+import {refreshStaleForecasts} from 'store/forecastCache';
+import {chainSteps} from 'utils/chainSteps';
 
 export interface BackgroundTaskPart {
   /** For the log. */
@@ -8,5 +10,8 @@ export interface BackgroundTaskPart {
   runPart: (services: Services, dispatch: AppDispatch) => Promise<unknown>;
 }
 
+/** The steps after the refresh read the cache, so they are still useful when it fails. */
+const FORECAST_STEPS = [refreshStaleForecasts];
+
 /** The parts run concurrently, so steps that depend on each other belong in one part. */
-export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [];
+export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [{name: 'forecasts', runPart: chainSteps(FORECAST_STEPS)}];

@@ -31,12 +31,13 @@ export const addLocation = async (transaction: SqlExecutor, newLocation: NewLoca
 export const isLocationHidden = async ({isCurrent}: Location, {positionSource}: Services): Promise<boolean> =>
   isCurrent && (await positionSource.getPermission()) === 'denied';
 
+export const listVisibleLocations = async (services: Services): Promise<Location[]> =>
+  filterAsync(await listLocations(services.database), async location => !(await isLocationHidden(location, services)));
+
 export const locationsApi = api.injectEndpoints({
   endpoints: build => ({
     listLocations: build.query<Location[], void>({
-      queryFn: createQueryFn(async services =>
-        filterAsync(await listLocations(services.database), async location => !(await isLocationHidden(location, services))),
-      ),
+      queryFn: createQueryFn(listVisibleLocations),
       providesTags: ['Location'],
     }),
     addLocation: build.mutation<null, NewLocation>({
