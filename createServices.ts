@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
 import {createDatabase} from 'database/createDatabase';
+import {expoFileTransfer} from 'device/expoFileTransfer';
 import {expoNotifier} from 'device/expoNotifier';
 import {expoPhotoLibrary} from 'device/expoPhotoLibrary';
 import {expoPhotoStorage} from 'device/expoPhotoStorage';
@@ -27,6 +28,7 @@ export const createServices = (client: ServerClient): Services => ({
   connectivity: createNetInfoConnectivity(),
   createUuid: randomUUID,
   database: createDatabase(openExpoSqliteDriver),
+  fileTransfer: expoFileTransfer,
   forecastSource: createHttpForecastSource(client),
   geocoder: createHttpGeocoder(client),
   hazardSource: createHttpHazardSource(client, readRegionSettings().languageTag),

@@ -8,6 +8,9 @@ const rowsSchema = cardSchema.extend({options: jsonColumnSchema.pipe(cardSchema.
 export const listCards = async (executor: SqlExecutor, dashboardId: string): Promise<Card[]> =>
   rowsSchema.parse(await executor.queryRows('SELECT * FROM card WHERE dashboardId = ? ORDER BY "order"', [dashboardId]));
 
+export const listAllCards = async (executor: SqlExecutor): Promise<Card[]> =>
+  rowsSchema.parse(await executor.queryRows('SELECT * FROM card ORDER BY dashboardId, "order"'));
+
 export const insertCards = async (transaction: SqlExecutor, cards: Card[]): Promise<void> => {
   for (const card of cards) {
     await insertRow(transaction, 'card', {...card, options: JSON.stringify(card.options)});

@@ -2,6 +2,7 @@ import {Analytics} from 'services/Analytics';
 import {Clock} from 'services/Clock';
 import {Connectivity} from 'services/Connectivity';
 import {Database} from 'services/Database';
+import {FileTransfer} from 'services/FileTransfer';
 import {ForecastSource} from 'services/ForecastSource';
 import {Geocoder} from 'services/Geocoder';
 import {HazardSource} from 'services/HazardSource';
@@ -22,6 +23,7 @@ export interface Services {
   connectivity: Connectivity;
   createUuid: () => string;
   database: Database;
+  fileTransfer: FileTransfer;
   forecastSource: ForecastSource;
   geocoder: Geocoder;
   hazardSource: HazardSource;

@@ -10,3 +10,6 @@ export const reportScreenViewed = createAction<string>('app/screenViewed');
 export const reportScreenRenderFailure = createAction('app/screenRenderFailed');
 
 export const reportCardRenderFailure = createAction('app/cardRenderFailed');
+
+/** `importBackup` dispatches it after it has replaced the user's data. */
+export const reportBackupImported = createAction('backup/imported');

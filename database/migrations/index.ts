@@ -2,6 +2,7 @@ import {CREATE_ACTIVITY_TABLE} from 'database/migrations/activityTable';
 import {CREATE_ALERT_TABLES} from 'database/migrations/alertTables';
 import {CREATE_DASHBOARD_TABLES} from 'database/migrations/dashboardTables';
 import {CREATE_HAZARD_TABLES} from 'database/migrations/hazardTables';
+import {CREATE_SECRET_CLEANUP_TABLE} from 'database/migrations/secretCleanupTable';
 import {CREATE_STATION_TABLES} from 'database/migrations/stationTables';
 import {CREATE_WINDOW_SUBSCRIPTION_TABLE} from 'database/migrations/windowSubscriptionTable';
 
@@ -13,4 +14,5 @@ export const MIGRATIONS: string[] = [
   CREATE_ACTIVITY_TABLE,
   CREATE_ALERT_TABLES,
   CREATE_WINDOW_SUBSCRIPTION_TABLE,
+  CREATE_SECRET_CLEANUP_TABLE,
 ];

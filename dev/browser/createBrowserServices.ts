@@ -1,3 +1,4 @@
+import {browserFileTransfer} from 'dev/browser/browserFileTransfer';
 import {BrowserNotifier} from 'dev/browser/BrowserNotifier';
 import {browserPhotoStorage} from 'dev/browser/browserPhotoStorage';
 import {browserSecureStorage} from 'dev/browser/browserSecureStorage';
@@ -7,6 +8,7 @@ import {Clock} from 'services/Clock';
 
 /** Stand-ins for the phone's modules that do not work in the browser preview. */
 export const createBrowserServices = (clock: Clock): Partial<Services> => ({
+  fileTransfer: browserFileTransfer,
   mapHost: {Page: IframeMapPage},
   notifier: new BrowserNotifier(clock),
   photoStorage: browserPhotoStorage,

@@ -7,6 +7,7 @@ import {listLocations} from 'database/locationRepository';
 import {createFakeAnalytics, FakeAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeClock, FakeClock} from 'dev/fakes/fakeClock';
 import {createFakeConnectivity, FakeConnectivity} from 'dev/fakes/fakeConnectivity';
+import {createFakeFileTransfer, FakeFileTransfer} from 'dev/fakes/fakeFileTransfer';
 import {createFakeForecastSource, FakeForecastSource} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder, TOWNS} from 'dev/fakes/fakeGeocoder';
 import {createFakeHazardSource, FakeHazardSource} from 'dev/fakes/fakeHazardSource';
@@ -32,6 +33,7 @@ export interface FakeServices extends Services {
   analytics: FakeAnalytics;
   clock: FakeClock;
   connectivity: FakeConnectivity;
+  fileTransfer: FakeFileTransfer;
   forecastSource: FakeForecastSource;
   hazardSource: FakeHazardSource;
   mapHost: FakeMapHost;
@@ -54,6 +56,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     connectivity,
     createUuid: () => randomUUID(),
     database: createDatabase(() => Promise.resolve(driver)),
+    fileTransfer: createFakeFileTransfer(),
     forecastSource: createFakeForecastSource(clock, connectivity),
     geocoder: createFakeGeocoder(connectivity),
     hazardSource: createFakeHazardSource(connectivity),

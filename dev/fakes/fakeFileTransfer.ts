@@ -1,0 +1,27 @@
+import {noop} from 'es-toolkit';
+
+import {FileTransfer, PickedFile} from 'services/FileTransfer';
+
+export interface FakeFileTransfer extends FileTransfer {
+  /** The file that was shared last, which is also the one that the user picks. Null cancels the picker. */
+  file: PickedFile | null;
+}
+
+export const createPickedFile = (name: string, bytes: Uint8Array): PickedFile => ({
+  name,
+  sizeBytes: bytes.length,
+  readBytes: () => Promise.resolve(bytes),
+});
+
+export const createFakeFileTransfer = (): FakeFileTransfer => {
+  const fileTransfer: FakeFileTransfer = {
+    file: null,
+    shareJsonFile: (fileName, bytes) => {
+      fileTransfer.file = createPickedFile(fileName, bytes);
+      return Promise.resolve();
+    },
+    pickFile: () => Promise.resolve(fileTransfer.file),
+    deleteTemporaryFiles: noop,
+  };
+  return fileTransfer;
+};

@@ -1,0 +1,31 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import {Directory, File, Paths} from 'expo-file-system';
+import {shareAsync} from 'expo-sharing';
+
+import {FileTransfer} from 'services/FileTransfer';
+
+const openDirectory = (): Directory => {
+  const directory = new Directory(Paths.cache, 'transfers');
+  directory.create({idempotent: true});
+  return directory;
+};
+
+export const expoFileTransfer: FileTransfer = {
+  // The file is not deleted here, because an Android app may read it after the share sheet has closed.
+  shareJsonFile: async (fileName, bytes) => {
+    const file = new File(openDirectory(), fileName);
+    await file.write(bytes);
+    await shareAsync(file.uri, {mimeType: 'application/json', UTI: 'public.json'});
+  },
+  pickFile: async () => {
+    // No type filter: a renamed or downloaded file often has another media type.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (asset === undefined) {
+      return null;
+    }
+    const file = new File(asset.uri);
+    await file.move(new File(openDirectory(), 'picked'), {overwrite: true});
+    return {name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes()};
+  },
+  deleteTemporaryFiles: () => openDirectory().delete(),
+};

@@ -1,0 +1,92 @@
+import {z} from 'zod';
+
+import {activitySchema} from 'domain/activities/activity';
+import {windowSubscriptionSchema} from 'domain/activities/windowSubscription';
+import {alertSubscriptionSchema} from 'domain/alerts/alertSubscription';
+import {cardSchema} from 'domain/card';
+import {dashboardSchema, photoFileNameSchema} from 'domain/dashboard';
+import {locationSchema} from 'domain/location';
+import {Settings} from 'domain/settings';
+import {dayAheadForecastSchema} from 'domain/stations/dayAheadForecast';
+import {observationSchema} from 'domain/stations/observation';
+import {stationKeysSchema, stationSchema} from 'domain/stations/station';
+
+export const BACKUP_VERSION = 1;
+
+/** The Base64 form of the bytes with which every JPEG starts. */
+const JPEG_BASE64_PREFIX = '/9j/';
+
+export interface SectionDefinition<Entry> {
+  schema: z.ZodType<Entry>;
+  /** Each group of fields identifies an entry. References from other sections hold the value of the first group. */
+  uniqueKeys: [(keyof Entry)[], ...(keyof Entry)[][]];
+  /** The name of the section that a field refers to. */
+  references?: Partial<Record<keyof Entry, string>>;
+  /** Only sections of the first release can be required, because older files lack every later one. */
+  isRequired?: boolean;
+  /** Skips an entry with an enum value from a newer release instead of rejecting the file. No section may refer to such a section. */
+  isExtensible?: boolean;
+}
+
+const defineSection = <Entry>(definition: SectionDefinition<Entry>): SectionDefinition<Entry> => definition;
+
+/** The arrays of a backup file. docs/backup-format.md explains how to add one. */
+export const BACKUP_SECTIONS = {
+  locations: defineSection({schema: locationSchema, uniqueKeys: [['id']], references: {stationId: 'stations'}, isRequired: true}),
+  dashboards: defineSection({
+    schema: dashboardSchema,
+    uniqueKeys: [['id'], ['locationId']],
+    references: {locationId: 'locations', photoUri: 'photos'},
+    isRequired: true,
+  }),
+  cards: defineSection({
+    schema: cardSchema,
+    uniqueKeys: [['id']],
+    references: {dashboardId: 'dashboards'},
+    isRequired: true,
+    isExtensible: true,
+  }),
+  activities: defineSection({schema: activitySchema, uniqueKeys: [['id']], isExtensible: true}),
+  windowSubscriptions: defineSection({
+    schema: windowSubscriptionSchema,
+    uniqueKeys: [['id']],
+    references: {locationId: 'locations'},
+    isExtensible: true,
+  }),
+  alertSubscriptions: defineSection({
+    schema: alertSubscriptionSchema.omit({pushToken: true}),
+    uniqueKeys: [['locationId']],
+    references: {locationId: 'locations'},
+  }),
+  // The import assigns each `secretRef`, so a file cannot address secure storage.
+  stations: defineSection({schema: stationSchema.omit({secretRef: true}), uniqueKeys: [['id']]}),
+  stationKeys: defineSection({
+    schema: stationKeysSchema.extend({stationId: z.uuid()}),
+    uniqueKeys: [['stationId']],
+    references: {stationId: 'stations'},
+  }),
+  observations: defineSection({schema: observationSchema, uniqueKeys: [['stationId', 'time']], references: {stationId: 'stations'}}),
+  dayAheadForecasts: defineSection({
+    schema: dayAheadForecastSchema,
+    uniqueKeys: [['locationId', 'provider', 'time']],
+    references: {locationId: 'locations'},
+  }),
+  photos: defineSection({
+    schema: z.object({fileName: photoFileNameSchema, jpegBase64: z.base64().startsWith(JPEG_BASE64_PREFIX)}),
+    uniqueKeys: [['fileName']],
+  }),
+};
+
+export type SectionName = keyof typeof BACKUP_SECTIONS;
+export const SECTION_NAMES = Object.keys(BACKUP_SECTIONS) as SectionName[];
+
+export type BackupSections = {[Name in SectionName]: z.infer<(typeof BACKUP_SECTIONS)[Name]['schema']>[]};
+
+/** It can hold station keys, so it must never be part of a Redux action, the Redux state or a log message. */
+export interface Backup extends BackupSections {
+  version: typeof BACKUP_VERSION;
+  /** ISO 8601. */
+  exportedAt: string;
+  /** A setting that is missing keeps its value on the phone. */
+  settings: Partial<Settings>;
+}
