@@ -11,6 +11,11 @@ export const CREATE_STATION_TABLES = `
     lastSeen INTEGER
   ) STRICT;
 
+  CREATE TABLE stationPollState (
+    stationId TEXT PRIMARY KEY REFERENCES station (id) ON DELETE CASCADE,
+    state TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE observation (
     stationId TEXT NOT NULL REFERENCES station (id) ON DELETE CASCADE,
     time INTEGER NOT NULL,
