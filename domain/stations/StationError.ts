@@ -11,6 +11,3 @@ export class StationError extends Error {
     this.failure = failure;
   }
 }
-
-export const isStationFailure = (error: unknown, failure: StationFailure): boolean =>
-  error instanceof StationError && error.failure === failure;

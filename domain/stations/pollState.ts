@@ -65,6 +65,12 @@ export const applyPollResult = (overview: StationOverview, {reading, failure}: P
   return {
     location,
     station: {...station, status: getStatus(station, missedPollCount), lastSeen: reading?.observation.time ?? station.lastSeen},
-    pollState: {...pollState, missedPollCount, failure, ...(reading && {reading, deviceRef: getDeviceRef(station)})},
+    pollState: {
+      ...pollState,
+      missedPollCount,
+      failure,
+      ...(reading && {reading, deviceRef: getDeviceRef(station)}),
+      ...(reading && hasDeviceChanged(overview) && {historyRequestedAt: null, completeUntil: null}),
+    },
   };
 };

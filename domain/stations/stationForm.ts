@@ -74,7 +74,9 @@ export const createFormValues = (station: Station | undefined, keys: StationKeys
 export const getDraftKeys = ({apiKey, applicationKey}: StationDraft): StationKeys | null =>
   apiKey === undefined ? null : {apiKey, applicationKey};
 
-export const createStation = (draft: StationDraft, id: string, secretRef: string): Station => {
+/** Every call gives a new `secretRef`. */
+export const createStation = (draft: StationDraft, savedStation: Station | undefined, createUuid: () => string): Station => {
   const {kind, name, host = null, mac = null, stationRef = null} = draft;
-  return {id, kind, name, host, mac, stationRef, secretRef, status: 'unverified', lastSeen: null};
+  const {id = createUuid(), lastSeen = null} = savedStation ?? {};
+  return {id, kind, name, host, mac, stationRef, secretRef: createUuid(), status: 'unverified', lastSeen};
 };

@@ -1,0 +1,42 @@
+import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
+import {getDashboard} from 'database/dashboardRepository';
+import {getSettings} from 'database/settingsRepository';
+import {findNewStrike} from 'domain/stations/newStrike';
+import {StationOverview} from 'domain/stations/pollState';
+import {StationReading} from 'domain/stations/reading';
+import {createTimeFormatter} from 'domain/time/timeFormatter';
+import {formatQuantity} from 'domain/units';
+import {Services} from 'services';
+import {showLightningNotification} from 'store/notifications';
+
+/** Notifies if `reading` adds a strike to `pollState` that is within the linked location's lightning distance. */
+export const notifyOfNewStrike = async (
+  services: Services,
+  {station, pollState, location}: StationOverview,
+  reading: StationReading,
+): Promise<void> => {
+  const {clock, database, regionSettings} = services;
+  const strike = findNewStrike(reading, pollState.reading, clock.getTime());
+  if (strike === null || location === null) {
+    return;
+  }
+  const {lightningKm = null} = (await listAlertSubscriptions(database)).find(({locationId}) => locationId === location.id) ?? {};
+  if (lightningKm === null || Math.round(strike.distanceKm) > lightningKm) {
+    return;
+  }
+  const units = (await getDashboard(database, location.id)).units ?? (await getSettings(database)).units ?? regionSettings.units;
+  const distanceText = formatQuantity(strike.distanceKm * 1000, 'distance', units, 0);
+  const timeText = createTimeFormatter(location.timezone, regionSettings.uses24HourClock).formatTime(strike.time);
+  await showLightningNotification(
+    services,
+    {
+      id: `station-${station.id}-${strike.time}`,
+      channel: 'lightning',
+      title: `Lightning ${distanceText} from ${station.name}`,
+      body: `Your station detected a strike at ${timeText}.`,
+      target: {type: 'station', locationId: location.id, stationId: station.id},
+      isTimeSensitive: true,
+    },
+    {...strike, locationId: location.id, source: 'station'},
+  );
+};
