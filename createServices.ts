@@ -17,6 +17,7 @@ import {createHttpForecastSource} from 'network/httpForecastSource';
 import {createHttpGeocoder} from 'network/httpGeocoder';
 import {createHttpHazardSource} from 'network/httpHazardSource';
 import {createHttpNowcastSource} from 'network/httpNowcastSource';
+import {createHttpStationClient} from 'network/httpStationClient';
 import {createHttpTileSource} from 'network/httpTileSource';
 import {ServerClient} from 'network/serverClient';
 import {Services} from 'services';
@@ -40,5 +41,6 @@ export const createServices = (client: ServerClient): Services => ({
   positionSource: expoPositionSource,
   regionSettings: readRegionSettings(),
   secureStorage: expoSecureStorage,
+  stationClient: createHttpStationClient(),
   tileSource: createHttpTileSource(client),
 });

@@ -1,6 +1,16 @@
 import {insertOrReplaceRows} from 'database/bulkInsert';
 import {Observation, observationSchema} from 'domain/stations/observation';
+import {RETENTION_MS} from 'domain/stations/providerAccuracy';
+import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 import {SqlExecutor} from 'services/Database';
+
+/** Longer than the past part of any chart. */
+const FINE_RESOLUTION_DURATION_MS = 26 * HOUR_MS;
+const FINE_RESOLUTION_MS = 5 * MINUTE_MS;
+
+/** SQL for the whole hour that is nearest to an observation's time, and for its distance from that hour. */
+export const NEAREST_HOUR_SQL = `(time + ${HOUR_MS / 2}) / ${HOUR_MS} * ${HOUR_MS}`;
+export const HOUR_OFFSET_SQL = `abs(time - ${NEAREST_HOUR_SQL})`;
 
 const rowsSchema = observationSchema.array();
 
@@ -10,3 +20,28 @@ export const listObservations = async (executor: SqlExecutor): Promise<Observati
 /** Replaces an observation of the same station and time. */
 export const insertObservations = (executor: SqlExecutor, observations: Observation[]): Promise<void> =>
   insertOrReplaceRows(executor, 'observation', Object.keys(observationSchema.shape), observations);
+
+export const listObservationsSince = async (executor: SqlExecutor, stationId: string, start: Instant): Promise<Observation[]> =>
+  rowsSchema.parse(
+    await executor.queryRows('SELECT * FROM observation WHERE stationId = ? AND time >= ? ORDER BY time', [stationId, start]),
+  );
+
+export const deleteObservations = (executor: SqlExecutor, stationId: string): Promise<void> =>
+  executor.runStatement('DELETE FROM observation WHERE stationId = ?', [stationId]);
+
+/**
+ * Keeps the newest observation of every 5 minutes for the charts, and before that the one nearest to each hour for provider accuracy.
+ * With min(), SQLite takes the other selected columns from the row that has the minimum.
+ */
+export const pruneObservations = (executor: SqlExecutor, stationId: string, now: Instant): Promise<void> =>
+  executor.runStatement(
+    `DELETE FROM observation WHERE stationId = ?1 AND time NOT IN (
+       SELECT max(time) FROM observation WHERE stationId = ?1 AND time >= ?2 GROUP BY time / ${FINE_RESOLUTION_MS}
+       UNION ALL
+       SELECT time FROM (
+         SELECT time, min(${HOUR_OFFSET_SQL}) FROM observation
+         WHERE stationId = ?1 AND time < ?2 AND time >= ?3 GROUP BY ${NEAREST_HOUR_SQL}
+       )
+     )`,
+    [stationId, now - FINE_RESOLUTION_DURATION_MS, now - RETENTION_MS],
+  );

@@ -100,3 +100,9 @@ export const formatQuantity = (storedValue: number | null, quantity: Quantity, u
   storedValue === null
     ? MISSING_VALUE_TEXT
     : formatNumber(storedValue, quantity, units, decimalCount) + getDisplayUnit(quantity, units).suffix;
+
+/** The size of a difference between two stored values, without its sign: "1.8°" for -1 °C in Fahrenheit. */
+export const formatDifference = (storedDifference: number, quantity: Quantity, units: Units, decimalCount?: number): string => {
+  const unit = getDisplayUnit(quantity, units);
+  return Math.abs(storedDifference * unit.scale).toFixed(decimalCount ?? unit.decimalCount) + unit.suffix;
+};

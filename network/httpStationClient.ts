@@ -3,7 +3,6 @@ import axios, {AxiosInstance, isAxiosError} from 'axios';
 import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {GetJson, StationConnection} from 'domain/stations/kinds/StationKindDefinition';
 import {StationError, StationFailure} from 'domain/stations/StationError';
-import {Clock} from 'services/Clock';
 import {StationClient} from 'services/StationClient';
 
 const FAILURES_BY_STATUS: Record<number, StationFailure> = {401: 'unauthorised', 403: 'unauthorised', 429: 'unreachable'};
@@ -30,8 +29,8 @@ const createGetJson =
   };
 
 /** Runs the protocol of each station's kind over HTTP. */
-export const createHttpStationClient = (clock: Clock, httpClient: AxiosInstance = axios.create()): StationClient => ({
-  read: station => STATION_KIND_DEFINITIONS[station.kind].readCurrent(createGetJson(httpClient, station), station, clock.getTime()),
+export const createHttpStationClient = (httpClient: AxiosInstance = axios.create()): StationClient => ({
+  read: (station, now) => STATION_KIND_DEFINITIONS[station.kind].readCurrent(createGetJson(httpClient, station), station, now),
   readHistory: async (station, range) =>
     (await STATION_KIND_DEFINITIONS[station.kind].readHistory?.(createGetJson(httpClient, station), station, range)) ?? [],
 });

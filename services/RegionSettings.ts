@@ -4,6 +4,8 @@ import {Units} from 'domain/units';
 export interface RegionSettings {
   /** BCP 47, for example "pt-PT". */
   languageTag: string;
+  /** An IANA name. */
+  timezone: string;
   units: Units;
   uses24HourClock: boolean;
 }

@@ -14,6 +14,7 @@ import {PhotoStorage} from 'services/PhotoStorage';
 import {PositionSource} from 'services/PositionSource';
 import {RegionSettings} from 'services/RegionSettings';
 import {SecureStorage} from 'services/SecureStorage';
+import {StationClient} from 'services/StationClient';
 import {TileSource} from 'services/TileSource';
 
 /** Everything outside the app's own code. An entry point creates the implementations and hands them to `App`. */
@@ -35,5 +36,6 @@ export interface Services {
   positionSource: PositionSource;
   regionSettings: RegionSettings;
   secureStorage: SecureStorage;
+  stationClient: StationClient;
   tileSource: TileSource;
 }

@@ -7,6 +7,7 @@ import {dashboardsApi} from 'store/dashboardsApi';
 import {forecastsApi} from 'store/forecastsApi';
 import {locationsApi} from 'store/locationsApi';
 import {StartListening} from 'store/StartListening';
+import {stationsApi} from 'store/stations/stationsApi';
 import {AnalyticsEvent} from 'types/generated';
 
 type ActionPredicate = (action: UnknownAction) => boolean;
@@ -21,6 +22,7 @@ const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['location_added', locationsApi.endpoints.addLocation.matchFulfilled],
   ['location_deleted', locationsApi.endpoints.deleteLocation.matchFulfilled],
   ['dashboard_saved', dashboardsApi.endpoints.saveDashboard.matchFulfilled],
+  ['station_added', stationsApi.endpoints.addStation.matchFulfilled],
   ['activities_viewed', matchScreenViewed('activities')],
   ['map_viewed', matchScreenViewed('map')],
   // A call that joins a request in flight is also rejected, but without a value.

@@ -1,6 +1,7 @@
 import {Services} from 'services';
 import {AppDispatch} from 'store/createStore';
 import {refreshStaleForecasts} from 'store/forecastCache';
+import {pollStations} from 'store/stations/stationPolling';
 import {chainSteps} from 'utils/chainSteps';
 
 export interface BackgroundTaskPart {
@@ -14,4 +15,7 @@ export interface BackgroundTaskPart {
 const FORECAST_STEPS = [refreshStaleForecasts];
 
 /** The parts run concurrently, so steps that depend on each other belong in one part. */
-export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [{name: 'forecasts', runPart: chainSteps(FORECAST_STEPS)}];
+export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [
+  {name: 'stations', runPart: (_, dispatch) => dispatch(pollStations())},
+  {name: 'forecasts', runPart: chainSteps(FORECAST_STEPS)},
+];

@@ -1,4 +1,4 @@
-import {combineSlices, configureStore, Store, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import {combineSlices, configureStore, Store, ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 
 import {Services} from 'services';
 import {api} from 'store/api';
@@ -9,6 +9,7 @@ const rootReducer = combineSlices(api, toastSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Promise<Result>, RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export const createStore = (services: Services): AppStore =>

@@ -1,5 +1,6 @@
 import {unionBy} from 'es-toolkit';
 
+import {recordDayAheadForecast} from 'database/dayAheadForecastRepository';
 import {listCachedForecasts, saveCachedForecast} from 'database/forecastCacheRepository';
 import {listProviders, replaceProviders} from 'database/providerRepository';
 import {getSettings} from 'database/settingsRepository';
@@ -47,6 +48,7 @@ const saveForecasts = (database: Database, key: ForecastKey, {providers, forecas
     await replaceProviders(transaction, providers);
     for (const forecast of forecasts) {
       await saveCachedForecast(transaction, key, forecast);
+      await recordDayAheadForecast(transaction, key.id, forecast);
     }
   });
 

@@ -4,8 +4,10 @@ import {consoleAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {createFakeGeocoder} from 'dev/fakes/fakeGeocoder';
 import {createFakeNowcastSource, createNowcast} from 'dev/fakes/fakeNowcastSource';
+import {createFakeStationClient, StationScenario} from 'dev/fakes/fakeStationClient';
 import {createFakeTileSource} from 'dev/fakes/fakeTileSource';
 import {createLisbonHazardSource} from 'dev/fakes/lisbonHazardSource';
+import {Instant, MINUTE_MS} from 'domain/time/instant';
 import {Services} from 'services';
 
 interface ServiceOption {
@@ -45,6 +47,11 @@ const FAKE_RADAR_OPTION: ServiceOption = {
   },
 };
 
+const createFakeStationOption = (label: string, createScenario: (now: Instant) => StationScenario): ServiceOption => ({
+  label,
+  createOverrides: ({clock, connectivity}) => ({stationClient: createFakeStationClient(connectivity, createScenario(clock.getTime()))}),
+});
+
 /** Each entry is one group of options in the developer menu. */
 export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
@@ -63,6 +70,16 @@ export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {
     label: 'Search',
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
+  },
+  {
+    label: 'Stations',
+    options: [
+      createFakeStationOption('Fake', () => ({})),
+      createFakeStationOption('Fake, lightning', now => ({lightning: {count: 12, km: 8, lastStrike: now - 2 * MINUTE_MS}})),
+      createFakeStationOption('Fake, unauthorised', () => ({failure: 'unauthorised'})),
+      createFakeStationOption('Fake, no data', () => ({failure: 'no data'})),
+      {label: 'Real'},
+    ],
   },
   {label: 'Analytics', options: [{label: 'Console', createOverrides: () => ({analytics: consoleAnalytics})}, {label: 'Server'}]},
 ];

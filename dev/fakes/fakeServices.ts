@@ -17,6 +17,7 @@ import {createFakeNowcastSource, FakeNowcastSource} from 'dev/fakes/fakeNowcastS
 import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
 import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
+import {createFakeStationClient, FakeStationClient} from 'dev/fakes/fakeStationClient';
 import {createFakeTileSource, FakeTileSource} from 'dev/fakes/fakeTileSource';
 import {Location} from 'domain/location';
 import {Instant} from 'domain/time/instant';
@@ -43,6 +44,7 @@ export interface FakeServices extends Services {
   photoStorage: FakePhotoStorage;
   positionSource: FakePositionSource;
   secureStorage: FakeSecureStorage;
+  stationClient: FakeStationClient;
   tileSource: FakeTileSource;
 }
 
@@ -66,8 +68,9 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     photoLibrary: createFakePhotoLibrary(),
     photoStorage: createFakePhotoStorage(),
     positionSource: createFakePositionSource(),
-    regionSettings: {languageTag: 'en-GB', units: METRIC_UNITS, uses24HourClock: true},
+    regionSettings: {languageTag: 'en-GB', timezone: 'Europe/Lisbon', units: METRIC_UNITS, uses24HourClock: true},
     secureStorage: createFakeSecureStorage(),
+    stationClient: createFakeStationClient(connectivity),
     tileSource: createFakeTileSource(clock, connectivity),
   };
 };

@@ -4,7 +4,6 @@ import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {createObservation, createReading, Measurements, StationLightning} from 'domain/stations/reading';
 import {StationError, StationFailure} from 'domain/stations/StationError';
 import {DAY_MS, Instant, MINUTE_MS} from 'domain/time/instant';
-import {Clock} from 'services/Clock';
 import {Connectivity} from 'services/Connectivity';
 import {StationClient} from 'services/StationClient';
 
@@ -36,7 +35,7 @@ export const createMeasurements = (stationId: string, time: Instant, now: Instan
   };
 };
 
-export const createFakeStationClient = (clock: Clock, connectivity: Connectivity, initialScenario: StationScenario = {}): FakeStationClient => {
+export const createFakeStationClient = (connectivity: Connectivity, initialScenario: StationScenario = {}): FakeStationClient => {
   let scenario = initialScenario;
 
   const sendResponse = <Response>(response: Response): Promise<Response> => {
@@ -45,9 +44,9 @@ export const createFakeStationClient = (clock: Clock, connectivity: Connectivity
   };
 
   return {
-    read: ({id, kind}) => {
+    read: ({id, kind}, now) => {
       const {lightning = {count: 0, km: null, lastStrike: null}} = scenario;
-      return sendResponse(createReading(createMeasurements(id, Math.floor(clock.getTime())), kind === 'network' ? null : lightning));
+      return sendResponse(createReading(createMeasurements(id, Math.floor(now)), kind === 'network' ? null : lightning));
     },
     readHistory: ({id, kind}, {start, end}) => {
       const times = STATION_KIND_DEFINITIONS[kind].readHistory ? range(Math.floor(start), end, HISTORY_STEP_MS) : [];

@@ -22,7 +22,8 @@ export interface ChartInput {
   /** The first series sets the left axis. Series of one other quantity share a right axis, which starts at zero. */
   series: ChartSeries[];
   range: TimeRange;
-  location: Pick<Location, 'lat' | 'lon' | 'timezone'>;
+  /** Without a position, nights are not shaded. */
+  location: Pick<Location, 'lat' | 'lon' | 'timezone'> | Pick<Location, 'timezone'>;
   units: Units;
   width: number;
   plotHeight: number;
@@ -145,7 +146,7 @@ export const computeChartGeometry = ({series, range, location, units, width, plo
     timeLabelY,
     leftTicks: positionTicks(left, plot),
     rightTicks: right ? positionTicks(right, plot) : [],
-    nights: listSunPeriods(NIGHT_ALTITUDES, range, location),
+    nights: 'lat' in location ? listSunPeriods(NIGHT_ALTITUDES, range, location) : [],
     series: addLabelBoxes(visibleSeries.map(projectSeries), plot, fontScale),
     arrows,
   };

@@ -1,10 +1,13 @@
 import {z} from 'zod';
 
+import {DAY_MS, MINUTE_MS} from 'domain/time/instant';
 import {formatDifference, Units} from 'domain/units';
 
 export const ACCURACY_DAY_COUNTS = [7, 30] as const;
 /** Observations and day-ahead forecasts are kept for the longest period. */
-export const RETENTION_DAY_COUNT = Math.max(...ACCURACY_DAY_COUNTS);
+export const RETENTION_MS = Math.max(...ACCURACY_DAY_COUNTS) * DAY_MS;
+/** An observation stands for a forecast hour if it is at most this far from it. */
+export const MAX_HOUR_OFFSET_MS = 15 * MINUTE_MS;
 
 const MIN_HOUR_COUNT = 24;
 const MIN_NOTABLE_BIAS_CELSIUS = 0.3;

@@ -1,16 +1,15 @@
 import {omit} from 'es-toolkit';
 
-import {completeSecretCleanup, listUnusedSecretRefs, scheduleSecretCleanup} from 'database/secretCleanupRepository';
+import {scheduleSecretCleanup} from 'database/secretCleanupRepository';
 import {updateSettings} from 'database/settingsRepository';
 import {listStations} from 'database/stationRepository';
 import {replaceUserData} from 'database/userDataRepository';
 import {Backup} from 'domain/backup/backupFormat';
 import {Dashboard} from 'domain/dashboard';
 import {Station} from 'domain/stations/station';
-import {logger} from 'logging/logger';
 import {Services} from 'services';
 import {deleteUnusedPhotos} from 'store/photosApi';
-import {deleteStationKeys, writeStationKeys} from 'store/stations/stationKeys';
+import {deleteUnusedStationKeys, writeStationKeys} from 'store/stations/stationKeys';
 
 /** Writes the photos under new names. Returns the dashboards that refer to them. */
 const stagePhotos = async ({createUuid, photoStorage}: Services, {dashboards, photos}: Backup): Promise<Dashboard[]> => {
@@ -47,14 +46,7 @@ const stageStationKeys = async ({createUuid, database, secureStorage}: Services,
 /** Deletes what an import replaced, or what it staged and did not commit. A failure is only logged: the next call deletes what is left. */
 export const deleteUnusedPhotosAndKeys = async (services: Services): Promise<void> => {
   await deleteUnusedPhotos(services);
-  try {
-    for (const secretRef of await listUnusedSecretRefs(services.database)) {
-      await deleteStationKeys(services.secureStorage, secretRef);
-      await completeSecretCleanup(services.database, secretRef);
-    }
-  } catch (error) {
-    logger.warn(`Cannot delete unused station keys: ${String(error)}`);
-  }
+  await deleteUnusedStationKeys(services);
 };
 
 /**

@@ -13,7 +13,7 @@ export const logStationError = (error: unknown, {kind}: StationConnection): void
 /** Never rejects. */
 export const readStation = async ({clock, stationClient}: Services, connection: StationConnection): Promise<PollResult> => {
   try {
-    const reading = await stationClient.read(connection);
+    const reading = await stationClient.read(connection, clock.getTime());
     return {reading, failure: isObservationOutdated(reading.observation, clock.getTime()) ? 'no data' : null};
   } catch (error) {
     logStationError(error, connection);

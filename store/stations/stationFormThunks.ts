@@ -48,7 +48,9 @@ export const saveStation =
       if (keys !== null) {
         await writeStationKeys(services.secureStorage, station.secretRef, keys);
       }
-      await dispatch((savedStation ? updateStation : addStation).initiate({station, locationId: draft.locationId}, {track: false})).unwrap();
+      await dispatch(
+        (savedStation ? updateStation : addStation).initiate({station, locationId: draft.locationId}, {track: false}),
+      ).unwrap();
       return true;
     } catch {
       dispatch(showToast("Couldn't save the station. Check your phone's free storage and try again."));

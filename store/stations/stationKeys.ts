@@ -1,5 +1,8 @@
 import {jsonColumnSchema} from 'database/rows';
+import {completeSecretCleanup, listUnusedSecretRefs} from 'database/secretCleanupRepository';
 import {StationKeys, stationKeysSchema} from 'domain/stations/station';
+import {logger} from 'logging/logger';
+import {Services} from 'services';
 import {SecureStorage} from 'services/SecureStorage';
 
 // RTK Query keeps the argument and the result of an endpoint in actions and in the state, so keys must never be part of either.
@@ -14,5 +17,14 @@ export const readStationKeys = async (secureStorage: SecureStorage, secretRef: s
 export const writeStationKeys = (secureStorage: SecureStorage, secretRef: string, keys: StationKeys): Promise<void> =>
   secureStorage.setSecret(getStorageKey(secretRef), JSON.stringify(keys));
 
-export const deleteStationKeys = (secureStorage: SecureStorage, secretRef: string): Promise<void> =>
-  secureStorage.deleteSecret(getStorageKey(secretRef));
+/** Deletes the keys that are scheduled for cleanup and belong to no station. A failure is only logged: the next call deletes what is left. */
+export const deleteUnusedStationKeys = async ({database, secureStorage}: Services): Promise<void> => {
+  try {
+    for (const secretRef of await listUnusedSecretRefs(database)) {
+      await secureStorage.deleteSecret(getStorageKey(secretRef));
+      await completeSecretCleanup(database, secretRef);
+    }
+  } catch (error) {
+    logger.warn(`Cannot delete unused station keys: ${String(error)}`);
+  }
+};

@@ -35,7 +35,12 @@ const saveObservations = async (transaction: SqlExecutor, stationId: string, obs
   }
 };
 
-const savePollResult = async (transaction: SqlExecutor, overview: StationOverview, result: PollResult, now: Instant): Promise<PollState> => {
+const savePollResult = async (
+  transaction: SqlExecutor,
+  overview: StationOverview,
+  result: PollResult,
+  now: Instant,
+): Promise<PollState> => {
   const {station, pollState} = applyPollResult(overview, result);
   // This waits for the other device's first reading, so that a mistyped MAC address or station ID loses nothing.
   if (result.reading && hasDeviceChanged(overview)) {
@@ -54,7 +59,12 @@ const readHistory = ({stationClient}: Services, connection: StationConnection, r
   });
 
 /** After a failure the gap remains, and a later poll requests it again. */
-const fillObservationGap = async (services: Services, station: Station, connection: StationConnection, pollState: PollState): Promise<void> => {
+const fillObservationGap = async (
+  services: Services,
+  station: Station,
+  connection: StationConnection,
+  pollState: PollState,
+): Promise<void> => {
   const now = services.clock.getTime();
   const gap = findObservationGap(pollState, now);
   if (gap !== null && !isHistoryRequestAllowed(pollState, now)) {

@@ -136,7 +136,9 @@ export const ECOWITT_CLOUD: StationKindDefinition = {
       }),
     );
     // Each field has its own gaps, so the fields are joined by time.
-    const epochs = uniq(OUTDOOR_GROUPS.flatMap(group => Object.values(groups[group] ?? {})).flatMap(field => Object.keys(field?.list ?? {})));
+    const epochs = uniq(
+      OUTDOOR_GROUPS.flatMap(group => Object.values(groups[group] ?? {})).flatMap(field => Object.keys(field?.list ?? {})),
+    );
     return epochs.sort().flatMap(epoch => {
       const time = epochSchema.safeParse(epoch).data;
       const getText: GetFieldText = (group, name) => {

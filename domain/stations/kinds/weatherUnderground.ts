@@ -84,7 +84,11 @@ export const WEATHER_UNDERGROUND: StationKindDefinition = {
   description: 'A station of any brand that uploads to wunderground.com. It updates every 5 minutes and reports no lightning.',
   fields: [
     {name: 'stationRef', label: 'Station ID', hint: 'Looks like ILISBO123. Find it at wunderground.com in My Profile, under My Devices.'},
-    {name: 'apiKey', label: 'API key', hint: "Create it in Member Settings, under API Keys. It isn't the key that your station uploads with."},
+    {
+      name: 'apiKey',
+      label: 'API key',
+      hint: "Create it in Member Settings, under API Keys. It isn't the key that your station uploads with.",
+    },
   ],
   failureAdvice: {
     unreachable: 'Check your internet connection. If it works, Weather Underground is busy or your key is over its limit: try again later.',
