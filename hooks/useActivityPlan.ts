@@ -5,6 +5,7 @@ import {ActivityPlan, planActivity} from 'domain/activities/plan';
 import {createScoringInputs, ScoringInputs} from 'domain/activities/scoringInputs';
 import {Forecast} from 'domain/forecast';
 import {Location} from 'domain/location';
+import {useScoringAlerts} from 'hooks/useAlerts';
 import {useNow} from 'hooks/useNow';
 import {useNowcast} from 'hooks/useNowcast';
 
@@ -12,10 +13,11 @@ import {useNowcast} from 'hooks/useNowcast';
 const useScoringInputs = (location: Location, forecast: Forecast | undefined): ScoringInputs | undefined => {
   const now = useNow();
   const nowcast = useNowcast(location);
+  const alerts = useScoringAlerts(location);
   const hasRendered = useDeferredValue(true, false);
   return useMemo(
-    () => (hasRendered && forecast ? createScoringInputs({location, forecast, now, alerts: null, nowcast}) : undefined),
-    [hasRendered, location, forecast, now, nowcast],
+    () => (hasRendered && forecast ? createScoringInputs({location, forecast, now, alerts, nowcast}) : undefined),
+    [hasRendered, location, forecast, now, alerts, nowcast],
   );
 };
 

@@ -57,6 +57,10 @@ const RELATED_KINDS_BY_EVENT_TYPE: Record<string, HazardKind> = {
 
 export const hasHazardEnded = ({end}: Hazard, now: Instant): boolean => end !== null && end <= now;
 
+export const isOfficialAlert = ({kind}: Hazard): boolean => kind === 'alert';
+
+export const isSevereOrWorse = (severity: Severity): boolean => SEVERITIES.indexOf(severity) >= SEVERITIES.indexOf('severe');
+
 /** An official flood warning is both an alert and a flood. */
 export const isHazardOfKind = (hazard: Hazard, kind: HazardKind): boolean =>
   hazard.kind === kind || RELATED_KINDS_BY_EVENT_TYPE[hazard.eventType] === kind;
