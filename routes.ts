@@ -7,7 +7,8 @@ import {DetailVariable} from 'domain/detailVariable';
 import {Failure} from 'services/ServiceError';
 
 export type TabRoutes = {
-  dashboard: undefined;
+  /** `hazardId` opens the sheet of an official alert. */
+  dashboard: {hazardId?: string} | undefined;
   /** `selection` opens the factor sheet. */
   activities: {activityId?: ActivityId; selection?: PlanSelection} | undefined;
   /** `locationId` is the saved location on which the map centres. */

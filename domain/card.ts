@@ -4,10 +4,21 @@ import {ACTIVITY_IDS} from 'domain/activities/activityId';
 import {DETAIL_VARIABLES} from 'domain/detailVariable';
 
 /** In the order of the Card Editor's catalogue. */
-export const CARD_TYPES = ['current', 'summary', 'activity', 'hourly', 'daily', 'chart', 'map', 'astronomy', 'providerComparison'] as const;
+export const CARD_TYPES = [
+  'current',
+  'summary',
+  'alerts',
+  'activity',
+  'hourly',
+  'daily',
+  'chart',
+  'map',
+  'astronomy',
+  'providerComparison',
+] as const;
 export type CardType = (typeof CARD_TYPES)[number];
 
-const DEFAULT_CARD_TYPES: CardType[] = ['current', 'summary', 'activity', 'hourly', 'daily', 'astronomy'];
+const DEFAULT_CARD_TYPES: CardType[] = ['current', 'summary', 'alerts', 'activity', 'hourly', 'daily', 'astronomy'];
 
 export const cardSchema = z.object({
   id: z.uuid(),

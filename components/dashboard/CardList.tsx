@@ -4,20 +4,31 @@ import {ErrorBoundary, FallbackProps} from 'react-error-boundary';
 import {Banner} from 'components/content/Banner';
 import {Panel} from 'components/content/Panel';
 import {CARD_DEFINITIONS} from 'components/dashboard/cardDefinitions';
-import {CardProps} from 'components/dashboard/CardProps';
+import {BaseCardProps} from 'components/dashboard/CardProps';
 import {Card} from 'domain/card';
+import {Forecast} from 'domain/forecast';
 import {ForecastResult} from 'hooks/useForecast';
+import {useAppDispatch} from 'hooks/useStore';
 import {logger} from 'logging/logger';
+import {reportCardRenderFailure} from 'store/appEvents';
 
-interface DashboardCardProps extends CardProps {
+interface DashboardCardProps extends BaseCardProps {
+  forecast: Forecast | undefined;
   isInHero?: boolean;
 }
 
 /** A card that throws is replaced by a message until it is retried or its data changes. */
 const DashboardCard = memo(function DashboardCard({card, location, forecast, isInHero = false}: DashboardCardProps) {
-  const {title, Component, isHero} = CARD_DEFINITIONS[card.type];
+  const {title, Component, needsForecast, isHero} = CARD_DEFINITIONS[card.type];
+  const dispatch = useAppDispatch();
 
-  const handleError = useCallback((error: unknown) => logger.error(`Cannot render the ${card.type} card: ${String(error)}`), [card.type]);
+  const handleError = useCallback(
+    (error: unknown) => {
+      logger.error(`Cannot render the ${card.type} card: ${String(error)}`);
+      dispatch(reportCardRenderFailure());
+    },
+    [card.type, dispatch],
+  );
   const renderFallback = useCallback(
     ({resetErrorBoundary}: FallbackProps) => (
       <Banner
@@ -31,10 +42,15 @@ const DashboardCard = memo(function DashboardCard({card, location, forecast, isI
     [title],
   );
 
-  const content = <Component card={card} location={location} forecast={forecast} />;
+  const content =
+    needsForecast === false ? (
+      <Component card={card} location={location} />
+    ) : (
+      forecast && <Component card={card} location={location} forecast={forecast} />
+    );
   return (
     <ErrorBoundary fallbackRender={renderFallback} resetKeys={[card, forecast]} onError={handleError}>
-      {isHero && !isInHero ? <Panel>{content}</Panel> : content}
+      {content && isHero && !isInHero ? <Panel>{content}</Panel> : content}
     </ErrorBoundary>
   );
 });
@@ -44,9 +60,8 @@ interface CardListProps extends Pick<DashboardCardProps, 'location' | 'isInHero'
   forecastResult: ForecastResult;
 }
 
-/** Renders nothing without a forecast. */
+/** Without a forecast, renders only the cards that need none. */
 export const CardList: FC<CardListProps> = ({cards, forecastResult: {forecast, forecasts}, ...cardProps}) =>
-  forecast &&
   cards.map(card => (
     <DashboardCard
       key={card.id}

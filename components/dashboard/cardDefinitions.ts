@@ -1,10 +1,11 @@
 import {FC} from 'react';
 
 import {BestTimesCard} from 'components/activities/BestTimesCard';
+import {AlertsCard} from 'components/alerts/AlertsCard';
 import {AstronomyCard} from 'components/astronomy/AstronomyCard';
 import {ProviderComparisonCard} from 'components/compare/ProviderComparisonCard';
 import {IconName} from 'components/core/Icon';
-import {CardProps} from 'components/dashboard/CardProps';
+import {BaseCardProps, CardProps} from 'components/dashboard/CardProps';
 import {CurrentCard} from 'components/dashboard/CurrentCard';
 import {DailyCard} from 'components/dashboard/DailyCard';
 import {HourlyCard} from 'components/dashboard/HourlyCard';
@@ -13,18 +14,19 @@ import {ChartCard} from 'components/details/ChartCard';
 import {MapCard} from 'components/map/MapCard';
 import {Card, CardType} from 'domain/card';
 
-interface CardDefinition {
+/** `Component` draws its own `Panel`, unless `isHero` is set. It may render nothing. */
+type CardContent = {Component: FC<CardProps>; needsForecast?: true} | {Component: FC<BaseCardProps>; needsForecast: false};
+
+type CardDefinition = CardContent & {
   title: string;
   /** One line in the Card Editor's catalogue. */
   description: string;
   icon: IconName;
-  /** Draws its own `Panel`, unless `isHero` is set. It may render nothing. */
-  Component: FC<CardProps>;
   /** The options that the Card Editor offers. A card with options can be added more than once. */
   optionNames: (keyof Card['options'])[];
   /** Drawn directly on the background at the top of the dashboard, and given a panel at any other position. */
   isHero?: boolean;
-}
+};
 
 export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
   current: {
@@ -42,6 +44,14 @@ export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
     Component: SummaryCard,
     optionNames: [],
     isHero: true,
+  },
+  alerts: {
+    title: 'Alerts',
+    description: 'Official warnings for this place',
+    icon: 'alert-outline',
+    Component: AlertsCard,
+    needsForecast: false,
+    optionNames: [],
   },
   activity: {
     title: 'Best times',

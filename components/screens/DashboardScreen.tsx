@@ -1,8 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
+import {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {takeWhile} from 'es-toolkit';
 import {FC, useCallback, useState} from 'react';
 import {NativeScrollEvent, NativeSyntheticEvent, RefreshControl} from 'react-native';
 
+import {AlertsCard} from 'components/alerts/AlertsCard';
+import {AlertSheet} from 'components/alerts/AlertSheet';
 import {Disclaimer} from 'components/content/Disclaimer';
 import {Panel} from 'components/content/Panel';
 import {Screen, ScreenScrollView} from 'components/content/Screen';
@@ -16,13 +19,15 @@ import {DashboardHero} from 'components/dashboard/DashboardHero';
 import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {ForecastStatus} from 'components/forecast/ForecastStatus';
 import {SkyTheme} from 'components/scenes/SkyTheme';
+import {isSevereOrWorse} from 'domain/hazards/hazard';
+import {useAlerts} from 'hooks/useAlerts';
 import {useBackground} from 'hooks/useBackground';
 import {useCurrentWeather} from 'hooks/useCurrentWeather';
 import {useForecast} from 'hooks/useForecast';
 import {usePullToRefresh} from 'hooks/usePullToRefresh';
 import {useSelectedDashboard} from 'hooks/useSelectedDashboard';
 import {useTheme} from 'hooks/useTheme';
-import {RootNavigation} from 'routes';
+import {RootNavigation, TabRoutes} from 'routes';
 import {LocationDashboard} from 'store/dashboardsApi';
 
 /** The scroll offset at which most of the large temperature has left the screen. */
@@ -34,7 +39,10 @@ const DashboardView: FC<LocationDashboard> = ({location, dashboard, cards}) => {
   const forecastResult = useForecast(location);
   const weather = useCurrentWeather(location, forecastResult.forecast);
   const background = useBackground(dashboard);
-  const refreshProps = usePullToRefresh(forecastResult.refresh);
+  const {alerts, refresh: refreshAlerts} = useAlerts(location);
+  const refreshProps = usePullToRefresh(async () => {
+    await Promise.all([forecastResult.refresh(), refreshAlerts()]);
+  });
   const [isScrolled, setIsScrolled] = useState(false);
 
   const handleEdit = useCallback(() => navigation.navigate('cardEditor', {locationId: location.id}), [location.id, navigation]);
@@ -45,6 +53,9 @@ const DashboardView: FC<LocationDashboard> = ({location, dashboard, cards}) => {
 
   const isBackdropDark = background.type !== 'plain';
   const heroCards = takeWhile(cards, ({type}) => CARD_DEFINITIONS[type].isHero === true);
+  // A severe alert puts its card first, wherever the user has moved it and also if the user has removed it.
+  const isAlertsCardPinned = alerts.some(({severity}) => isSevereOrWorse(severity));
+  const panelCards = cards.slice(heroCards.length).filter(({type}) => !(isAlertsCardPinned && type === 'alerts'));
   const startsWithTemperature = forecastResult.forecast !== undefined && cards[0]?.type === 'current';
 
   return (
@@ -71,7 +82,8 @@ const DashboardView: FC<LocationDashboard> = ({location, dashboard, cards}) => {
           isScrolled={isScrolled}>
           <CardList cards={heroCards} location={location} forecastResult={forecastResult} isInHero />
         </DashboardHero>
-        <CardList cards={cards.slice(heroCards.length)} location={location} forecastResult={forecastResult} />
+        {isAlertsCardPinned && <AlertsCard location={location} />}
+        <CardList cards={panelCards} location={location} forecastResult={forecastResult} />
         {forecastResult.forecast === undefined && <ForecastStatus result={forecastResult} />}
         {cards.length === 0 && (
           <Panel padding={0}>
@@ -92,8 +104,21 @@ const DashboardView: FC<LocationDashboard> = ({location, dashboard, cards}) => {
   );
 };
 
-export const DashboardScreen: FC = () => {
+export const DashboardScreen: FC<BottomTabScreenProps<TabRoutes, 'dashboard'>> = ({navigation, route}) => {
   const selectedDashboard = useSelectedDashboard();
-  // The key makes each location start at the top.
-  return <DashboardView key={selectedDashboard.location.id} {...selectedDashboard} />;
+  // The sheet is in a portal above the navigator, so it would cover any other screen.
+  const hazardId = useIsFocused() ? route.params?.hazardId : undefined;
+
+  const handleSelectAlert = useCallback((newHazardId: string) => navigation.setParams({hazardId: newHazardId}), [navigation]);
+  const handleCloseAlert = useCallback(() => navigation.setParams({hazardId: undefined}), [navigation]);
+
+  return (
+    <>
+      {/* The key makes each location start at the top. */}
+      <DashboardView key={selectedDashboard.location.id} {...selectedDashboard} />
+      {hazardId !== undefined && (
+        <AlertSheet hazardId={hazardId} location={selectedDashboard.location} onSelect={handleSelectAlert} onClose={handleCloseAlert} />
+      )}
+    </>
+  );
 };
