@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, IconName} from 'components/core/Icon';
 import {renderScreenBoundary} from 'components/navigation/ScreenBoundary';
+import {useNotificationNavigation} from 'components/navigation/useNotificationNavigation';
 import {ActivitiesScreen} from 'components/screens/ActivitiesScreen';
 import {DashboardScreen} from 'components/screens/DashboardScreen';
 import {MapScreen} from 'components/screens/MapScreen';
@@ -25,6 +26,7 @@ const createTabOptions = (title: string, icon: IconName): BottomTabNavigationOpt
 export const TabNavigator: FC = () => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  useNotificationNavigation();
 
   return (
     <Tabs.Navigator
