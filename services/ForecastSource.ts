@@ -2,7 +2,7 @@ import {Forecast} from 'domain/forecast';
 import {Position} from 'domain/position';
 import {Provider} from 'domain/provider';
 
-export interface ForecastRequest extends Position {
+interface ForecastRequest extends Position {
   provider: string;
   elevation: number | null;
 }

@@ -5,7 +5,7 @@ import {Position} from 'domain/position';
 import {MapEvent} from 'map-page/protocol';
 
 /** What the user last touched on the map. */
-export type MapSelection =
+type MapSelection =
   | {type: 'value'; position: Position}
   | {type: 'newLocation'; position: Position}
   | {type: 'hazard'; hazard: Hazard}

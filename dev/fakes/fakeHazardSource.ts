@@ -57,7 +57,7 @@ const intersectsBox = (coordinates: [number, number][], {west, south, east, nort
 const listCoordinates = ({geometry}: Hazard): [number, number][] =>
   geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates.flat(2);
 
-export interface FakeFeeds {
+interface FakeFeeds {
   /** Most severe first. */
   hazards: Hazard[];
   strikes: Strike[];
