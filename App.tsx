@@ -8,6 +8,7 @@ import {StartupGate} from 'components/app/StartupGate';
 import {ThemeProvider} from 'components/app/ThemeProvider';
 import {Toast} from 'components/app/Toast';
 import {RootNavigator} from 'components/navigation/RootNavigator';
+import {WidgetSync} from 'components/widgets/WidgetSync';
 import {ServicesContext} from 'hooks/useServices';
 import {Services} from 'services';
 import {createStore} from 'store/createStore';
@@ -28,6 +29,7 @@ export const App: FC<AppProps> = ({services}) => {
               <StartupGate>
                 <RootNavigator />
                 <DeviceStateSync />
+                <WidgetSync />
               </StartupGate>
               <Toast />
             </ThemeProvider>

@@ -22,8 +22,11 @@ import {createHttpTileSource} from 'network/httpTileSource';
 import {ServerClient} from 'network/serverClient';
 import {Services} from 'services';
 
-/** The real implementations: the phone's modules and the server behind `client`. */
-export const createServices = (client: ServerClient): Services => ({
+/**
+ * The real implementations: the phone's modules and the server behind `client`. The entry point adds `widgetWriter`, because importing
+ * expo-widgets throws in Expo Go.
+ */
+export const createServices = (client: ServerClient): Omit<Services, 'widgetWriter'> => ({
   analytics: createHttpAnalytics(client),
   clock: createSystemClock(),
   connectivity: createNetInfoConnectivity(),

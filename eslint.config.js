@@ -78,6 +78,8 @@ module.exports = defineConfig([
   {files: ['domain/**'], ignores: TEST_FILES, rules: restrictImports(DEV_IMPORTS, IO_IMPORTS, IMPURE_IMPORTS)},
   // Expo loads its configuration without the TypeScript path mapping.
   {files: ['dev/app.config.ts'], rules: {'no-restricted-imports': 'off'}},
+  // expo-widgets embeds the initial layouts with a bundler that resolves only relative imports.
+  {files: ['widgets/**'], rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS]}]}},
   {
     files: TEST_FILES,
     extends: [typescriptEslint.configs.disableTypeChecked],

@@ -29,6 +29,7 @@ export type RootRoutes = {
   detail: {variable: DetailVariable; provider?: string};
   astronomy: undefined;
   providerCompare: undefined;
+  widgets: undefined;
   settings: undefined;
   about: undefined;
 };

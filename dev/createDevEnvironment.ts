@@ -6,6 +6,7 @@ import {createBrowserServices} from 'dev/browser/createBrowserServices';
 import {DevStore, openDevStore} from 'dev/environment/devStore';
 import {syncServerStatus} from 'dev/environment/serverStatus';
 import {createDevClient, createDevClock, createDevConnectivity} from 'dev/environment/serviceDecorators';
+import {createFakeWidgetWriter} from 'dev/fakes/fakeWidgetWriter';
 import {getDevServerUrl} from 'dev/serverUrl';
 import {openExpoSqliteDriver} from 'device/expoSqliteDriver';
 import {createServerClient} from 'network/serverClient';
@@ -34,6 +35,7 @@ export const createDevEnvironment = async (): Promise<DevEnvironment> => {
     clock,
     connectivity: createDevConnectivity(realServices.connectivity, devStore),
     database,
+    widgetWriter: createFakeWidgetWriter(clock),
   };
   return {devStore, baseServices};
 };

@@ -9,6 +9,8 @@ import {unitsSchema} from 'domain/units';
 export const settingsSchema = z.object({
   /** Null, or the id of a deleted location, selects the first location. */
   selectedLocationId: z.string().nullable().default(null),
+  /** Falls back to the first location in the same way. */
+  widgetLocationId: z.string().nullable().default(null),
   /** Null follows the phone's region. */
   units: unitsSchema.nullable().default(null),
   /** Disabled rather than enabled ids, so that a provider that the server adds later is used. */

@@ -16,6 +16,7 @@ import {RegionSettings} from 'services/RegionSettings';
 import {SecureStorage} from 'services/SecureStorage';
 import {StationClient} from 'services/StationClient';
 import {TileSource} from 'services/TileSource';
+import {WidgetWriter} from 'services/WidgetWriter';
 
 /** Everything outside the app's own code. An entry point creates the implementations and hands them to `App`. */
 export interface Services {
@@ -38,4 +39,5 @@ export interface Services {
   secureStorage: SecureStorage;
   stationClient: StationClient;
   tileSource: TileSource;
+  widgetWriter: WidgetWriter;
 }

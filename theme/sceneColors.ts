@@ -16,6 +16,7 @@ export const SCENE_COLORS = {
   shade: 'rgba(6, 13, 34, 0.22)',
   outline: 'rgba(255, 255, 255, 0.35)',
   photoScrim: 'rgba(10, 20, 38, 0.6)',
+  widgetBackground: 'rgba(255, 255, 255, 0.16)',
 };
 
 export const CLEAR_PALETTES: Record<DayPhase, ScenePalette> = {

@@ -16,6 +16,7 @@ import {LocationRankingScreen} from 'components/screens/LocationRankingScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
+import {WidgetsScreen} from 'components/screens/WidgetsScreen';
 import {useAppDispatch} from 'hooks/useStore';
 import {useTheme} from 'hooks/useTheme';
 import {RootRoutes} from 'routes';
@@ -49,6 +50,7 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="detail" component={DetailScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="astronomy" component={AstronomyScreen} />
+            <Stack.Screen name="widgets" component={WidgetsScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
             <Stack.Screen name="about" component={AboutScreen} />
           </Stack.Group>

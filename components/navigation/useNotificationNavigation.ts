@@ -1,6 +1,7 @@
 import {CommonActions, NavigationAction, NavigatorScreenParams, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
+import {subscribeToLocationLinks} from 'components/navigation/locationLinks';
 import {NotificationTarget} from 'domain/notifications/localNotification';
 import {useServices} from 'hooks/useServices';
 import {useAppDispatch} from 'hooks/useStore';
@@ -31,7 +32,7 @@ const createNavigationAction = (target: NotificationTarget): NavigationAction =>
   }
 };
 
-/** Selects the location of a tapped notification and opens its target, also for the tap that started the app. */
+/** Selects the location of a tapped notification or widget and opens its target, also for the tap that started the app. */
 export const useNotificationNavigation = (): void => {
   const {notifier} = useServices();
   const navigation = useNavigation<RootNavigation>();
@@ -49,4 +50,5 @@ export const useNotificationNavigation = (): void => {
   });
 
   useEffect(() => notifier.onTap(target => void openTarget(target)), [notifier]);
+  useEffect(() => subscribeToLocationLinks(target => void openTarget(target)), []);
 };

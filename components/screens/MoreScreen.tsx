@@ -21,6 +21,7 @@ export const MoreScreen: FC = () => (
         <NavigationRow route="astronomy" icon="weather-sunset" title="Astronomy" description="Sun, twilight and moon for any date" />
       </ListGroup>
       <ListGroup title="App">
+        <NavigationRow route="widgets" icon="widgets-outline" title="Widgets" description="Weather at a glance, without the app" />
         <NavigationRow route="settings" icon="cog-outline" title="Settings" description="Units, forecast providers and privacy" />
       </ListGroup>
     </ScreenScrollView>

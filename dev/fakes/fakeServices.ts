@@ -19,6 +19,7 @@ import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositi
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
 import {createFakeStationClient, FakeStationClient} from 'dev/fakes/fakeStationClient';
 import {createFakeTileSource, FakeTileSource} from 'dev/fakes/fakeTileSource';
+import {createFakeWidgetWriter, FakeWidgetWriter} from 'dev/fakes/fakeWidgetWriter';
 import {Location} from 'domain/location';
 import {Instant} from 'domain/time/instant';
 import {METRIC_UNITS} from 'domain/units';
@@ -46,6 +47,7 @@ export interface FakeServices extends Services {
   secureStorage: FakeSecureStorage;
   stationClient: FakeStationClient;
   tileSource: FakeTileSource;
+  widgetWriter: FakeWidgetWriter;
 }
 
 /** A fake of every service and a real SQLite database, for tests and benchmarks under Node. */
@@ -72,6 +74,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     secureStorage: createFakeSecureStorage(),
     stationClient: createFakeStationClient(connectivity),
     tileSource: createFakeTileSource(clock, connectivity),
+    widgetWriter: createFakeWidgetWriter(clock),
   };
 };
 

@@ -8,7 +8,7 @@ import {TimeFormatter} from 'domain/time/timeFormatter';
 import {formatQuantity, Units} from 'domain/units';
 
 /** Further ahead than this, a time without its day could be mistaken for one that has passed. */
-const MAX_BARE_TIME_LEAD_MS = 12 * HOUR_MS;
+export const MAX_BARE_TIME_LEAD_MS = 12 * HOUR_MS;
 const STRONG_GUST_KMH = 45;
 const VERY_HIGH_UV_INDEX = 8;
 
@@ -19,6 +19,12 @@ const PRECIPITATION_NOUNS: Partial<Record<ConditionKind, string>> = {
   freezingRain: 'freezing rain',
   snow: 'snow',
   thunderstorm: 'storms',
+};
+
+/** "snow" or "showers likely" */
+export const describePrecipitation = ({kind, isProbabilityOnly}: Extract<NextRain, {status: 'expected'}>): string => {
+  const noun = (kind && PRECIPITATION_NOUNS[kind]) ?? 'showers';
+  return isProbabilityOnly ? `${noun} likely` : noun;
 };
 
 /** "Dry until 16:00, then showers" */
@@ -32,9 +38,8 @@ export const describeNextRain = (nextRain: NextRain, now: Instant, {formatTime, 
   if (nextRain.status === 'dry') {
     return nextRain.until - now >= DAY_MS ? 'Dry for the next 24 hours' : `Dry until at least ${formatBound(nextRain.until)}`;
   }
-  const {start, end, kind, isProbabilityOnly} = nextRain;
-  const noun = (kind && PRECIPITATION_NOUNS[kind]) ?? 'showers';
-  const phrase = isProbabilityOnly ? `${noun} likely` : noun;
+  const {start, end} = nextRain;
+  const phrase = describePrecipitation(nextRain);
   if (start > now) {
     return `Dry until ${formatBound(start)}, then ${phrase}`;
   }

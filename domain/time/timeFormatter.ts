@@ -27,6 +27,8 @@ export interface TimeFormatter {
   formatTime: (time: Instant) => string;
   /** An axis label: "07" or "7am", with the minutes when they are not zero. */
   formatHour: (time: Instant) => string;
+  /** "07:00" or "7am" */
+  formatShortTime: (time: Instant) => string;
   /** "07:00–10:00" or "7am–10am" */
   formatTimeRange: (range: TimeRange) => string;
   /** The time, preceded by its day unless that is the day of `now`: "14:05" or "Yesterday 14:05". */
@@ -57,12 +59,13 @@ export const createTimeFormatter = (timezone: string, uses24HourClock: boolean):
   };
 
   const formatTime = (time: Instant): string => formatClockTime(time) + zoneSuffix;
-  const formatRangeBound = uses24HourClock ? formatClockTime : formatHour;
+  const formatShortClockTime = uses24HourClock ? formatClockTime : formatHour;
 
   return {
     formatTime,
     formatHour,
-    formatTimeRange: ({start, end}) => `${formatRangeBound(start)}–${formatRangeBound(end)}${zoneSuffix}`,
+    formatShortTime: time => formatShortClockTime(time) + zoneSuffix,
+    formatTimeRange: ({start, end}) => `${formatShortClockTime(start)}–${formatShortClockTime(end)}${zoneSuffix}`,
     formatRelativeTime: (time, now) => {
       const date = getLocalDate(time, timezone);
       const today = getLocalDate(now, timezone);

@@ -5,6 +5,7 @@ import {join, resolve} from 'node:path';
 import {difference} from 'es-toolkit';
 
 import {runExpo} from 'tests/release/runExpo';
+import {WIDGET_ICONS} from 'domain/widgets/widgetContent';
 
 const EXCLUDED_ENTRIES = ['.cache', '.git', 'android', 'dev', 'ios', 'node_modules', 'server'];
 
@@ -40,5 +41,35 @@ describe('the Android project', () => {
 
   it('has the display name', () => {
     expect(readProjectFile('android/app/src/main/res/values/strings.xml')).toContain('<string name="app_name">Clearspell</string>');
+  });
+});
+
+describe('the iOS widget', () => {
+  it('has an extension target', () => {
+    expect(readProjectFile('ios/Clearspell.xcodeproj/project.pbxproj')).toMatch(
+      /PRODUCT_BUNDLE_IDENTIFIER = "?app\.clearspell\.widgets"?;/,
+    );
+  });
+
+  it('has both lock-screen sizes', () => {
+    expect(readProjectFile('ios/ExpoWidgetsTarget/WeatherWidget.swift')).toContain('[.accessoryCircular, .accessoryRectangular]');
+  });
+
+  it.each(['Clearspell', 'ExpoWidgetsTarget'])('has the app group in the entitlements of %s', target => {
+    expect(readProjectFile(`ios/${target}/${target}.entitlements`)).toContain('<string>group.app.clearspell</string>');
+  });
+});
+
+describe('the Android widgets', () => {
+  it.each(['WeatherWidgetProvider', 'SmallWeatherWidgetProvider'])('have the receiver %s', className => {
+    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(`<receiver android:name=".${className}"`);
+  });
+
+  it.each(['weather_widget_info', 'small_weather_widget_info'])('have an update period of 30 minutes in %s', resourceName => {
+    expect(readProjectFile(`android/app/src/main/res/xml/${resourceName}.xml`)).toContain('android:updatePeriodMillis="1800000"');
+  });
+
+  it.each([...WIDGET_ICONS, 'water'])('have a drawable for the icon %s', icon => {
+    expect(readProjectFile(`android/app/src/main/res/drawable/mdi_${icon.replaceAll('-', '_')}.xml`)).toContain('android:pathData="M');
   });
 });
