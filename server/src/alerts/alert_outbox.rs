@@ -207,6 +207,7 @@ fn create_entry(
             title: text.title.clone(),
             body: truncate_text(&body.split_whitespace().join(" "), MAX_BODY_LENGTH),
             severity: Some(details.severity),
+            distance_km: None,
             start: details.start,
             expires_at: details.end.unwrap_or(identity.expires_at),
         },

@@ -228,6 +228,7 @@ fn create_notification(
         title: format!("Lightning about {:.0} km away", distance_km.max(1.0)),
         body: "If you are outdoors, go inside a building or a car.".to_owned(),
         severity: None,
+        distance_km: Some(distance_km),
         start: struck_at,
         expires_at: struck_at + NOTIFICATION_LIFETIME,
     }

@@ -124,6 +124,10 @@ pub struct Notification {
     /// Null for lightning.
     #[schema(required)]
     pub severity: Option<Severity>,
+    /// From the location to the strike. Absent for an alert.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub distance_km: Option<f64>,
     /// The start of the alert, which can be in the future, or the time of the strike.
     pub start: Timestamp,
     /// Do not show the notification after this time.

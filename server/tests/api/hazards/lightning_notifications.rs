@@ -36,6 +36,18 @@ async fn receive_strikes(pool: MySqlPool, strikes: &[(&str, f64)]) -> Vec<String
 }
 
 #[sqlx::test]
+async fn notification_has_the_distance_of_the_strike(pool: MySqlPool) {
+    let mut app = FeedApp::new(pool, LIGHTNING_FEED);
+    let token = app.create_subscriber(LISBON).await;
+    publish_strike(&mut app, "00:00", LISBON, 12.0).await;
+
+    let notifications = app.list_notifications(&token).await;
+
+    let distance_km = notifications[0]["distanceKm"].as_f64();
+    assert_eq!(distance_km.map(f64::round), Some(12.0));
+}
+
+#[sqlx::test]
 async fn notifies_only_within_the_distance(pool: MySqlPool) {
     let titles = receive_strikes(pool, &[("00:00", 20.5), ("00:01", 19.0)]).await;
 
