@@ -34,3 +34,7 @@ export const describeFailure = (failure: NonNullable<PollState['failure']>, kind
       ? "This phone doesn't have the station's keys. Enter them to see its readings."
       : STATION_KIND_DEFINITIONS[kind].failureAdvice[failure],
 });
+
+/** "Local gateway · linked to Lisbon" */
+export const describeStation = ({station, location}: StationOverview): string =>
+  `${STATION_KIND_DEFINITIONS[station.kind].title} · ${location ? `linked to ${location.name}` : 'not linked'}`;

@@ -17,7 +17,7 @@ const TEST_RETRY_DELAY_MS = 2500;
 
 /** Keys that cannot be read count as missing, so that the user can enter them again. */
 export const loadStationKeys =
-  ({secretRef}: Station): AppThunk<StationKeys | null> =>
+  (secretRef: string): AppThunk<StationKeys | null> =>
   (_dispatch, _getState, {secureStorage}) =>
     readStationKeys(secureStorage, secretRef).catch(() => null);
 

@@ -7,10 +7,12 @@ import {Observation} from 'domain/stations/observation';
 import {INITIAL_POLL_STATE, StationOverview} from 'domain/stations/pollState';
 import {ProviderAccuracy} from 'domain/stations/providerAccuracy';
 import {Station} from 'domain/stations/station';
-import {DAY_MS, Instant} from 'domain/time/instant';
+import {DAY_MS} from 'domain/time/instant';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
 import {deleteUnusedStationKeys} from 'store/stations/stationKeys';
 import {listStationOverviews} from 'store/stations/stationOverviews';
+import {getStationChartRange} from 'domain/stations/observedSeries';
+import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
 
 interface StationUpdate {
   station: Station;
@@ -23,8 +25,12 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
       queryFn: createQueryFn(({database}) => database.runTransaction(listStationOverviews)),
       providesTags: ['Location', 'Station'],
     }),
-    listObservations: build.query<Observation[], {stationId: string; start: Instant}>({
-      queryFn: createQueryFn(({database}, {stationId, start}) => listObservationsSince(database, stationId, start)),
+    getLightningKm: build.query<number | null, string>({
+      queryFn: createQueryFn(async ({database}, id) => (await listAlertSubscriptions(database)).find(({locationId}) => locationId === id)?.lightningKm ?? null),
+    }),
+    /** The observations that a chart can show. */
+    listObservations: build.query<Observation[], string>({
+      queryFn: createQueryFn(({clock, database}, stationId) => listObservationsSince(database, stationId, getStationChartRange(clock.getTime()).start)),
       providesTags: ['Location', 'Station'],
     }),
     listProviderAccuracies: build.query<ProviderAccuracy[], {locationId: string; dayCount: number}>({
@@ -62,4 +68,4 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
   }),
 });
 
-export const {useListStationsQuery, useListObservationsQuery, useListProviderAccuraciesQuery, useDeleteStationMutation} = stationsApi;
+export const {useListStationsQuery, useGetLightningKmQuery, useListObservationsQuery, useListProviderAccuraciesQuery, useDeleteStationMutation} = stationsApi;

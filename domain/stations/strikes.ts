@@ -1,10 +1,11 @@
 import {NearbyStrike} from 'domain/alerts/nearbyStrike';
-import {StationReading} from 'domain/stations/reading';
-import {Instant, MINUTE_MS} from 'domain/time/instant';
+import {StationLightning, StationReading} from 'domain/stations/reading';
+import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 
-const MAX_STRIKE_AGE_MS = 15 * MINUTE_MS;
+const MAX_NEW_STRIKE_AGE_MS = 15 * MINUTE_MS;
+const MAX_ACTIVE_STRIKE_AGE_MS = HOUR_MS;
 
-const isRecent = (time: Instant, now: Instant): boolean => Math.abs(now - time) <= MAX_STRIKE_AGE_MS;
+const isRecent = (time: Instant, now: Instant): boolean => Math.abs(now - time) <= MAX_NEW_STRIKE_AGE_MS;
 
 /** The strike of the last few minutes that `reading` has and `previousReading` lacks. */
 export const findNewStrike = (
@@ -23,3 +24,7 @@ export const findNewStrike = (
   const hasCountRisen = previousReading?.lightning && count > previousReading.lightning.count;
   return hasCountRisen && isRecent(previousReading.observation.time, now) ? {time: now, distanceKm: km} : null;
 };
+
+/** The distance of the last strike, unless it is so old that its storm has passed. */
+export const findActiveStrikeKm = ({km, lastStrike}: StationLightning, now: Instant): number | null =>
+  lastStrike !== null && Math.abs(now - lastStrike) <= MAX_ACTIVE_STRIKE_AGE_MS ? km : null;

@@ -1,0 +1,55 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {FC} from 'react';
+
+import {Panel} from 'components/content/Panel';
+import {Icon} from 'components/core/Icon';
+import {Row} from 'components/core/Stack';
+import {ReadingGrid} from 'components/stations/ReadingGrid';
+import {StationProps} from 'components/stations/StationProps';
+import {StrikeDistanceBar} from 'components/stations/StrikeDistanceBar';
+import {Text} from 'components/text/Text';
+import {findActiveStrikeKm} from 'domain/stations/strikes';
+import {formatLightning} from 'domain/stations/readingText';
+import {Instant} from 'domain/time/instant';
+import {getLocalDate} from 'domain/time/localDate';
+import {formatDayAndMonth} from 'domain/time/timeFormatter';
+import {formatQuantity} from 'domain/units';
+import {useNow} from 'hooks/useNow';
+import {useStationTimezone} from 'hooks/useStations';
+import {useTimeFormatter} from 'hooks/useTimeFormatter';
+import {useUnits} from 'hooks/useUnits';
+import {useGetLightningKmQuery} from 'store/stations/stationsApi';
+
+/** Renders nothing for a station without a lightning sensor. */
+export const LightningPanel: FC<StationProps> = ({overview}) => {
+  const units = useUnits();
+  const now = useNow();
+  const timezone = useStationTimezone(overview);
+  const timeFormatter = useTimeFormatter(timezone);
+  const alertKm = useGetLightningKmQuery(overview.location?.id ?? skipToken, {refetchOnMountOrArgChange: true}).currentData ?? null;
+  const {reading} = overview.pollState;
+  if (!reading?.lightning) {
+    return null;
+  }
+  const isToday = (time: Instant): boolean => getLocalDate(time, timezone) === getLocalDate(now, timezone);
+  const formatTime = (time: Instant): string => (isToday(time) ? timeFormatter.formatTime(time) : formatDayAndMonth(getLocalDate(time, timezone)));
+  const strikeKm = findActiveStrikeKm(reading.lightning, now);
+
+  return (
+    <Panel>
+      <Row gap={8}>
+        <Icon name="lightning-bolt" size={20} color="statusLimit" />
+        <Text role="heading" weight="black">
+          {strikeKm === null ? 'Lightning' : 'Lightning nearby'}
+        </Text>
+      </Row>
+      <ReadingGrid readings={formatLightning(reading.lightning, {units, formatTime, isReadingFromToday: isToday(reading.observation.time)})} />
+      {strikeKm !== null && <StrikeDistanceBar strikeKm={strikeKm} alertKm={alertKm} />}
+      <Text variant="footnote" color="textSecondary">
+        {alertKm === null
+          ? 'To be notified, turn on lightning alerts for the place that this station is linked to.'
+          : `Alert within ${formatQuantity(alertKm * 1000, 'distance', units, 0)}`}
+      </Text>
+    </Panel>
+  );
+};

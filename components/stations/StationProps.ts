@@ -1,0 +1,5 @@
+import {StationOverview} from 'domain/stations/pollState';
+
+export interface StationProps {
+  overview: StationOverview;
+}
