@@ -9,7 +9,7 @@ import {DAY_MS, HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instan
 const MAX_POLLS_PER_MINUTE = 8;
 const MIN_MANUAL_POLL_INTERVAL_MS = 10_000;
 const MIN_HISTORY_INTERVAL_MS = HOUR_MS;
-const MIN_GAP_MS = 20 * MINUTE_MS;
+const MIN_GAP_MS = 30 * MINUTE_MS;
 
 /** The absolute value covers a clock that was set back. */
 const getElapsedMs = (time: Instant | null, now: Instant): number => (time === null ? Infinity : Math.abs(now - time));

@@ -42,7 +42,7 @@ const describeBias = (bias: number, units: Units): string => {
 /** `accuracy` is undefined for a provider without any compared hour. */
 export const describeAccuracy = (accuracy: ProviderAccuracy | undefined, units: Units): {summary: string; detail: string} => {
   if (accuracy === undefined || accuracy.hourCount < MIN_HOUR_COUNT) {
-    return {summary: 'too little data', detail: `${accuracy?.hourCount ?? 0} of the ${MIN_HOUR_COUNT} hours needed so far`};
+    return {summary: 'too little data', detail: `${accuracy?.hourCount ?? 0} of ${MIN_HOUR_COUNT} hours compared so far`};
   }
   return {
     summary: `off by ${formatDifference(accuracy.meanError, 'temp', units, 1)}${describeTendency(accuracy)}`,
