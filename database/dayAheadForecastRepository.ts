@@ -28,6 +28,7 @@ export const recordDayAheadForecast = async (transaction: SqlExecutor, locationI
 
 /** Compares the day-ahead forecasts since `start` with the linked station. A provider without a compared hour has no entry. */
 export const listProviderAccuracies = async (executor: SqlExecutor, locationId: string, start: Instant): Promise<ProviderAccuracy[]> => {
+  // CROSS JOIN fixes the join order. Otherwise SQLite scans `observed` once for each forecast row.
   const rows = await executor.queryRows(
     `WITH observed AS (
        SELECT ${NEAREST_HOUR_SQL} AS hour, temp, min(${HOUR_OFFSET_SQL}) AS offsetMs FROM observation
@@ -35,7 +36,7 @@ export const listProviderAccuracies = async (executor: SqlExecutor, locationId: 
        GROUP BY hour
      )
      SELECT provider, count(*) AS hourCount, avg(abs(forecast.temp - observed.temp)) AS meanError, avg(forecast.temp - observed.temp) AS bias
-     FROM observed JOIN dayAheadForecast AS forecast ON forecast.locationId = ?1 AND forecast.time = hour
+     FROM observed CROSS JOIN dayAheadForecast AS forecast ON forecast.locationId = ?1 AND forecast.time = hour
      WHERE offsetMs <= ${MAX_HOUR_OFFSET_MS}
      GROUP BY provider`,
     [locationId, start],
