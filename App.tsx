@@ -5,6 +5,7 @@ import {Provider as StoreProvider} from 'react-redux';
 
 import {DeviceStateSync} from 'components/app/DeviceStateSync';
 import {StartupGate} from 'components/app/StartupGate';
+import {StationPoller} from 'components/app/StationPoller';
 import {ThemeProvider} from 'components/app/ThemeProvider';
 import {Toast} from 'components/app/Toast';
 import {RootNavigator} from 'components/navigation/RootNavigator';
@@ -29,6 +30,7 @@ export const App: FC<AppProps> = ({services}) => {
               <StartupGate>
                 <RootNavigator />
                 <DeviceStateSync />
+                <StationPoller />
                 <WidgetSync />
               </StartupGate>
               <Toast />

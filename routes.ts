@@ -30,6 +30,10 @@ export type RootRoutes = {
   astronomy: undefined;
   providerCompare: undefined;
   widgets: undefined;
+  stationList: undefined;
+  station: {stationId: string};
+  /** Without `stationId`, the form adds a station. */
+  stationForm: {stationId: string} | undefined;
   settings: undefined;
   about: undefined;
 };

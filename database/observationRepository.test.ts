@@ -11,7 +11,10 @@ const NOW = Date.parse('2026-06-01T12:00:00Z');
 const listTimesAfterPruning = async times => {
   const {database} = createTestServices();
   await insertStation(database, createTestStation());
-  await insertObservations(database, times.map(time => createTestReading(time).observation));
+  await insertObservations(
+    database,
+    times.map(time => createTestReading(time).observation),
+  );
   await pruneObservations(database, STATION_ID, NOW);
   return (await listObservations(database)).map(({time}) => new Date(time).toISOString().slice(5, 16));
 };

@@ -14,6 +14,7 @@ export const CARD_TYPES = [
   'chart',
   'map',
   'astronomy',
+  'station',
   'providerComparison',
 ] as const;
 export type CardType = (typeof CARD_TYPES)[number];

@@ -86,11 +86,14 @@ describe('a local gateway', () => {
     await expect(readGateway({wh25: [{rel: '1013.0 hPa'}]})).rejects.toMatchObject({failure: 'no data'});
   });
 
-  it.each(['07/14/2026 12:42:10', '07/14/2026 12: 42: 10', '2026-07-14 12:42:10'])('reads the strike time %s as local time', async timestamp => {
-    const {lightning} = await readGateway({lightning: [{count: '2', distance: '8 km', timestamp}]});
+  it.each(['07/14/2026 12:42:10', '07/14/2026 12: 42: 10', '2026-07-14 12:42:10'])(
+    'reads the strike time %s as local time',
+    async timestamp => {
+      const {lightning} = await readGateway({lightning: [{count: '2', distance: '8 km', timestamp}]});
 
-    expect(lightning).toEqual({count: 2, km: 8, lastStrike: Date.parse('2026-07-14T11:42:10Z')});
-  });
+      expect(lightning).toEqual({count: 2, km: 8, lastStrike: Date.parse('2026-07-14T11:42:10Z')});
+    },
+  );
 
   it('reads a distance of 255 as no strike', async () => {
     const {lightning} = await readGateway({lightning: [{count: '0', distance: '255 km', timestamp: '--/--/---- --:--:--'}]});
@@ -126,7 +129,10 @@ describe('Ecowitt cloud', () => {
   });
 
   it('drops the value of a sensor that stopped an hour ago', async () => {
-    const {observation} = await readCloud({outdoor: {temperature: createField('18', '℃', 60)}, wind: {wind_speed: createField('5', 'km/h')}});
+    const {observation} = await readCloud({
+      outdoor: {temperature: createField('18', '℃', 60)},
+      wind: {wind_speed: createField('5', 'km/h')},
+    });
 
     expect(observation).toMatchObject({time: NOW, temp: null, windSpeed: 5});
   });
@@ -150,7 +156,10 @@ describe('Ecowitt cloud', () => {
 
     await client.readHistory(createConnection('cloud'), LAST_DAY);
 
-    expect(Object.fromEntries(intendedUrls[1].searchParams)).toMatchObject({start_date: '2026-07-13 21:00:00', end_date: '2026-07-14 21:00:00'});
+    expect(Object.fromEntries(intendedUrls[1].searchParams)).toMatchObject({
+      start_date: '2026-07-13 21:00:00',
+      end_date: '2026-07-14 21:00:00',
+    });
   });
 
   it('joins history fields that have different gaps by time', async () => {

@@ -12,6 +12,7 @@ import {HourlyCard} from 'components/dashboard/HourlyCard';
 import {SummaryCard} from 'components/dashboard/SummaryCard';
 import {ChartCard} from 'components/details/ChartCard';
 import {MapCard} from 'components/map/MapCard';
+import {StationCard} from 'components/stations/StationCard';
 import {Card, CardType} from 'domain/card';
 
 /** `Component` draws its own `Panel`, unless `isHero` is set. It may render nothing. */
@@ -93,6 +94,14 @@ export const CARD_DEFINITIONS: Record<CardType, CardDefinition> = {
     description: 'Sunrise, sunset, golden hour and the moon',
     icon: 'weather-sunset',
     Component: AstronomyCard,
+    optionNames: [],
+  },
+  station: {
+    title: 'Weather station',
+    description: 'Live readings from the station linked to this place',
+    icon: 'access-point',
+    Component: StationCard,
+    needsForecast: false,
     optionNames: [],
   },
   providerComparison: {

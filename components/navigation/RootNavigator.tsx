@@ -16,6 +16,9 @@ import {LocationRankingScreen} from 'components/screens/LocationRankingScreen';
 import {LocationSearchScreen} from 'components/screens/LocationSearchScreen';
 import {ProviderCompareScreen} from 'components/screens/ProviderCompareScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
+import {StationFormScreen} from 'components/screens/StationFormScreen';
+import {StationListScreen} from 'components/screens/StationListScreen';
+import {StationScreen} from 'components/screens/StationScreen';
 import {WidgetsScreen} from 'components/screens/WidgetsScreen';
 import {useAppDispatch} from 'hooks/useStore';
 import {useTheme} from 'hooks/useTheme';
@@ -51,6 +54,9 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="astronomy" component={AstronomyScreen} />
             <Stack.Screen name="widgets" component={WidgetsScreen} />
+            <Stack.Screen name="stationList" component={StationListScreen} />
+            <Stack.Screen name="station" component={StationScreen} options={CHART_SCREEN_OPTIONS} />
+            <Stack.Screen name="stationForm" component={StationFormScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
             <Stack.Screen name="about" component={AboutScreen} />
           </Stack.Group>

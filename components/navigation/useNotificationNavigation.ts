@@ -16,8 +16,9 @@ const createTabAction = (params: NavigatorScreenParams<TabRoutes>): NavigationAc
 const createNavigationAction = (target: NotificationTarget): NavigationAction => {
   switch (target.type) {
     case 'location':
-    case 'station':
       return createTabAction({screen: 'dashboard'});
+    case 'station':
+      return CommonActions.navigate('station', {stationId: target.stationId});
     case 'hazard':
       return createTabAction({screen: 'dashboard', params: {hazardId: target.hazardId}});
     case 'lightning':

@@ -16,6 +16,7 @@ import {DETAIL_HOUR_COUNT, formatTitleWithUnit} from 'domain/details/detailSerie
 import {DetailVariable} from 'domain/detailVariable';
 import {useForecast} from 'hooks/useForecast';
 import {useSelectedLocation} from 'hooks/useSelectedDashboard';
+import {useObservedSeries} from 'hooks/useStations';
 import {useUnits} from 'hooks/useUnits';
 import {RootScreenProps} from 'routes';
 
@@ -26,6 +27,7 @@ export const DetailScreen: FC<RootScreenProps<'detail'>> = ({navigation, route})
   const units = useUnits();
   const forecastResult = useForecast(location);
   const forecast = forecastResult.forecasts.find(({provider}) => provider === route.params.provider) ?? forecastResult.forecast;
+  const observations = useObservedSeries(location.stationId, variable);
   const chartTitle = formatTitleWithUnit(`${DETAIL_HOUR_COUNT} hours`, definition.quantity, units);
   const handleVariableChange = useCallback((value: DetailVariable) => navigation.setParams({variable: value}), [navigation]);
 
@@ -39,7 +41,7 @@ export const DetailScreen: FC<RootScreenProps<'detail'>> = ({navigation, route})
           <>
             <Panel>
               <PanelHeader title={chartTitle} detail="Touch to read a value" />
-              <DetailChart variable={variable} location={location} forecast={forecast} />
+              <DetailChart variable={variable} location={location} forecast={forecast} observations={observations} />
               {definition.footnote !== undefined && (
                 <Text variant="footnote" color="textSecondary">
                   {definition.footnote}

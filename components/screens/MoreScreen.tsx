@@ -19,6 +19,12 @@ export const MoreScreen: FC = () => (
           description="See where the providers disagree"
         />
         <NavigationRow route="astronomy" icon="weather-sunset" title="Astronomy" description="Sun, twilight and moon for any date" />
+        <NavigationRow
+          route="stationList"
+          icon="access-point"
+          title="Stations"
+          description="Your own weather station beside the forecast"
+        />
       </ListGroup>
       <ListGroup title="App">
         <NavigationRow route="widgets" icon="widgets-outline" title="Widgets" description="Weather at a glance, without the app" />

@@ -12,6 +12,7 @@ import {ForecastBanner} from 'components/forecast/ForecastBanner';
 import {ForecastSources} from 'components/forecast/ForecastSources';
 import {ForecastStatus} from 'components/forecast/ForecastStatus';
 import {SegmentedControl} from 'components/form/SegmentedControl';
+import {ProviderAccuracyPanel} from 'components/stations/ProviderAccuracyPanel';
 import {COMPARED_VARIABLES, listComparedForecasts} from 'domain/details/providerComparison';
 import {getLocalDate} from 'domain/time/localDate';
 import {ForecastResult, useForecast} from 'hooks/useForecast';
@@ -83,6 +84,7 @@ export const ProviderCompareScreen: FC<RootScreenProps<'providerCompare'>> = ({n
               <ComparisonChart forecasts={comparedForecasts} variable={variable} location={location} />
             </Panel>
             <ComparisonTable forecasts={comparedForecasts} variable={variable} today={today} />
+            <ProviderAccuracyPanel location={location} providers={providers} />
             <ForecastSources forecasts={forecasts} providers={providers} timezone={location.timezone} />
           </>
         ) : (

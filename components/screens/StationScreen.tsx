@@ -83,7 +83,12 @@ export const StationScreen: FC<RootScreenProps<'station'>> = ({navigation, route
           <>
             <StationChart overview={overview} />
             <ListGroup>
-              <ListRow icon="link-variant" title="Link to a place" description="Compare these readings with its forecast" onPress={handleEdit} />
+              <ListRow
+                icon="link-variant"
+                title="Link to a place"
+                description="Compare these readings with its forecast"
+                onPress={handleEdit}
+              />
             </ListGroup>
           </>
         )}

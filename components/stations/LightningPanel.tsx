@@ -8,8 +8,8 @@ import {ReadingGrid} from 'components/stations/ReadingGrid';
 import {StationProps} from 'components/stations/StationProps';
 import {StrikeDistanceBar} from 'components/stations/StrikeDistanceBar';
 import {Text} from 'components/text/Text';
-import {findActiveStrikeKm} from 'domain/stations/strikes';
 import {formatLightning} from 'domain/stations/readingText';
+import {findActiveStrikeKm} from 'domain/stations/strikes';
 import {Instant} from 'domain/time/instant';
 import {getLocalDate} from 'domain/time/localDate';
 import {formatDayAndMonth} from 'domain/time/timeFormatter';
@@ -32,7 +32,8 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
     return null;
   }
   const isToday = (time: Instant): boolean => getLocalDate(time, timezone) === getLocalDate(now, timezone);
-  const formatTime = (time: Instant): string => (isToday(time) ? timeFormatter.formatTime(time) : formatDayAndMonth(getLocalDate(time, timezone)));
+  const formatTime = (time: Instant): string =>
+    isToday(time) ? timeFormatter.formatTime(time) : formatDayAndMonth(getLocalDate(time, timezone));
   const strikeKm = findActiveStrikeKm(reading.lightning, now);
 
   return (
@@ -43,7 +44,9 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
           {strikeKm === null ? 'Lightning' : 'Lightning nearby'}
         </Text>
       </Row>
-      <ReadingGrid readings={formatLightning(reading.lightning, {units, formatTime, isReadingFromToday: isToday(reading.observation.time)})} />
+      <ReadingGrid
+        readings={formatLightning(reading.lightning, {units, formatTime, isReadingFromToday: isToday(reading.observation.time)})}
+      />
       {strikeKm !== null && <StrikeDistanceBar strikeKm={strikeKm} alertKm={alertKm} />}
       <Text variant="footnote" color="textSecondary">
         {alertKm === null

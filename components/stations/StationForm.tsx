@@ -73,7 +73,12 @@ export const StationForm: FC<StationFormProps> = ({station, initialValues}) => {
         <Panel>
           <TextInputField control={control} name="name" label="Name" selectTextOnFocus />
         </Panel>
-        <RadioList label="Linked place" options={[...locationOptions, {value: null, label: 'Not linked'}]} value={locationId} onChange={setLocationId} />
+        <RadioList
+          label="Linked place"
+          options={[...locationOptions, {value: null, label: 'Not linked'}]}
+          value={locationId}
+          onChange={setLocationId}
+        />
       </ScreenScrollView>
       <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={saveStatus === 'saved'} />
     </>

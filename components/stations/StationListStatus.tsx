@@ -13,7 +13,12 @@ export const StationListStatus: FC<PropsWithChildren> = ({children}) => {
       {data ? (
         children
       ) : (
-        <RequestStatus isLoading={isFetching} failure={error as Failure | undefined} failureTitle="Stations unavailable" onRetry={refetch} />
+        <RequestStatus
+          isLoading={isFetching}
+          failure={error as Failure | undefined}
+          failureTitle="Stations unavailable"
+          onRetry={refetch}
+        />
       )}
     </Panel>
   );

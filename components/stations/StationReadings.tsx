@@ -26,7 +26,11 @@ export const StationReadings: FC<StationReadingsProps> = ({overview, isCompact =
   return (
     <Column gap={12}>
       <Row justify="space-between" gap={8} wrap>
-        <Text aria-label={`Temperature ${tempText}`} variant={isCompact ? 'display' : 'reading'} weight="regular" maxFontSizeMultiplier={1.5}>
+        <Text
+          aria-label={`Temperature ${tempText}`}
+          variant={isCompact ? 'display' : 'reading'}
+          weight="regular"
+          maxFontSizeMultiplier={1.5}>
           {tempText}
         </Text>
         <Column align="flex-end" gap={2}>

@@ -23,7 +23,9 @@ export const StationRow: FC<StationProps> = ({overview}) => {
 
   const summary = (
     <Column align="flex-end" style={{maxWidth: '45%'}}>
-      {observation && !isObservationOutdated(observation, now) && <Text variant="title">{formatQuantity(observation.temp, 'temp', units, 1)}</Text>}
+      {observation && !isObservationOutdated(observation, now) && (
+        <Text variant="title">{formatQuantity(observation.temp, 'temp', units, 1)}</Text>
+      )}
       <StationStatusLabel overview={overview} />
     </Column>
   );

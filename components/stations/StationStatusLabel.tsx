@@ -2,8 +2,8 @@ import {FC} from 'react';
 
 import {Icon, IconName} from 'components/core/Icon';
 import {Row} from 'components/core/Stack';
-import {Text} from 'components/text/Text';
 import {StationProps} from 'components/stations/StationProps';
+import {Text} from 'components/text/Text';
 import {DisplayStatus, getDisplayStatus} from 'domain/stations/stationStatus';
 import {useNow} from 'hooks/useNow';
 import {ColorToken} from 'theme/colors';

@@ -32,7 +32,13 @@ export const StrikeDistanceBar: FC<StrikeDistanceBarProps> = ({strikeKm, alertKm
           justify="center"
           background="text"
           radius="pill"
-          style={{position: 'absolute', left: getPosition(strikeKm), marginLeft: -MARKER_SIZE / 2, width: MARKER_SIZE, height: MARKER_SIZE}}>
+          style={{
+            position: 'absolute',
+            left: getPosition(strikeKm),
+            marginLeft: -MARKER_SIZE / 2,
+            width: MARKER_SIZE,
+            height: MARKER_SIZE,
+          }}>
           <Icon name="lightning-bolt" size={14} color="surface" />
         </Column>
       </Column>

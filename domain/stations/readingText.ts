@@ -17,7 +17,10 @@ const formatReading = (label: string, value: number | null, quantity: Quantity, 
   unitText: value === null ? '' : `${getDisplayUnit(quantity, units).suffix}${quantity === 'rain' ? '/h' : ''}`,
 });
 
-export const formatObservation = ({humidity, windSpeed, windDir, windGust, pressure, rainRate, uv}: Observation, units: Units): ReadingText[] => [
+export const formatObservation = (
+  {humidity, windSpeed, windDir, windGust, pressure, rainRate, uv}: Observation,
+  units: Units,
+): ReadingText[] => [
   formatReading('Humidity', humidity, 'percent', units),
   // In a calm, the vane keeps its last direction.
   formatReading(windDir === null || windSpeed === 0 ? 'Wind' : `Wind ${formatCompassDirection(windDir)}`, windSpeed, 'wind', units),
@@ -34,7 +37,10 @@ interface LightningFormat {
   formatTime: (time: Instant) => string;
 }
 
-export const formatLightning = ({count, km, lastStrike}: StationLightning, {units, isReadingFromToday, formatTime}: LightningFormat): ReadingText[] => [
+export const formatLightning = (
+  {count, km, lastStrike}: StationLightning,
+  {units, isReadingFromToday, formatTime}: LightningFormat,
+): ReadingText[] => [
   formatReading('Strikes today', isReadingFromToday ? count : null, 'index', units),
   formatReading('Distance', km === null ? null : km * 1000, 'distance', units, 0),
   {label: 'Last strike', valueText: lastStrike === null ? MISSING_VALUE_TEXT : formatTime(lastStrike), unitText: ''},

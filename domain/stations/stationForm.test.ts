@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import {createFormValues, stationFormSchema} from 'domain/stations/stationForm';
 import {STATION_DRAFTS} from 'tests/support/stations';
 
-const parseForm = (kind, values) => stationFormSchema.safeParse({...createFormValues(undefined, null, null), ...STATION_DRAFTS[kind], ...values});
+const parseForm = (kind, values) =>
+  stationFormSchema.safeParse({...createFormValues(undefined, null, null), ...STATION_DRAFTS[kind], ...values});
 
 it.each([
   ['local', 'host', ' 192.168.1.50\n', '192.168.1.50'],

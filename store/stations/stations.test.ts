@@ -135,7 +135,9 @@ describe('history', () => {
 
   it('is requested again an hour after a failure', async () => {
     const {services, pollAfter} = await setUpStation('cloud');
-    const readHistory = jest.spyOn(services.stationClient, 'readHistory').mockRejectedValueOnce(new StationError('unreachable', 'injected'));
+    const readHistory = jest
+      .spyOn(services.stationClient, 'readHistory')
+      .mockRejectedValueOnce(new StationError('unreachable', 'injected'));
 
     for (const durationMs of [0, 5 * MINUTE_MS, 55 * MINUTE_MS]) {
       await pollAfter(durationMs);
@@ -296,22 +298,25 @@ describe('provider accuracy', () => {
   });
 });
 
-it.each(['cloud', 'network'])('keeps the keys of a %s station out of logs, actions, state, SQLite, analytics and a default backup', async kind => {
-  const {client, intendedUrls} = await createLoopbackStationClient((request, response) => response.writeHead(401).end(request.url));
-  const services = {...createTestServices(), stationClient: client};
-  const {dispatch, getState} = createStore(services);
-  const actions = [];
-  dispatch(addListener({predicate: () => true, effect: action => actions.push(action)}));
+it.each(['cloud', 'network'])(
+  'keeps the keys of a %s station out of logs, actions, state, SQLite, analytics and a default backup',
+  async kind => {
+    const {client, intendedUrls} = await createLoopbackStationClient((request, response) => response.writeHead(401).end(request.url));
+    const services = {...createTestServices(), stationClient: client};
+    const {dispatch, getState} = createStore(services);
+    const actions = [];
+    dispatch(addListener({predicate: () => true, effect: action => actions.push(action)}));
 
-  const testResult = await dispatch(testStation(STATION_DRAFTS[kind]));
-  await dispatch(saveStation(STATION_DRAFTS[kind]));
-  await dispatch(pollStations());
+    const testResult = await dispatch(testStation(STATION_DRAFTS[kind]));
+    await dispatch(saveStation(STATION_DRAFTS[kind]));
+    await dispatch(pollStations());
 
-  const tableNames = await services.database.queryRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  const rows = await Promise.all(tableNames.map(({name}) => services.database.queryRows(`SELECT * FROM ${name}`)));
-  const backup = await createBackup(services, {includesStationKeys: false});
-  const outputs = [testResult, logger.warn.mock.calls, logger.error.mock.calls, actions, getState(), rows, services.analytics, backup];
-  expect(String(intendedUrls)).toContain('SECRET');
-  expect(logger.warn).toHaveBeenCalledWith(expect.stringContaining('failed with status 401'));
-  expect(inspect(outputs, {depth: null, maxArrayLength: null})).not.toContain('SECRET');
-});
+    const tableNames = await services.database.queryRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
+    const rows = await Promise.all(tableNames.map(({name}) => services.database.queryRows(`SELECT * FROM ${name}`)));
+    const backup = await createBackup(services, {includesStationKeys: false});
+    const outputs = [testResult, logger.warn.mock.calls, logger.error.mock.calls, actions, getState(), rows, services.analytics, backup];
+    expect(String(intendedUrls)).toContain('SECRET');
+    expect(logger.warn).toHaveBeenCalledWith(expect.stringContaining('failed with status 401'));
+    expect(inspect(outputs, {depth: null, maxArrayLength: null})).not.toContain('SECRET');
+  },
+);

@@ -1,9 +1,11 @@
+import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
 import {listProviderAccuracies} from 'database/dayAheadForecastRepository';
 import {listObservationsSince} from 'database/observationRepository';
 import {getPollStatesByStationId, savePollState} from 'database/pollStateRepository';
 import {scheduleSecretCleanup} from 'database/secretCleanupRepository';
 import {deleteStation, insertStation, linkStation, updateStation} from 'database/stationRepository';
 import {Observation} from 'domain/stations/observation';
+import {getStationChartRange} from 'domain/stations/observedSeries';
 import {INITIAL_POLL_STATE, StationOverview} from 'domain/stations/pollState';
 import {ProviderAccuracy} from 'domain/stations/providerAccuracy';
 import {Station} from 'domain/stations/station';
@@ -11,8 +13,6 @@ import {DAY_MS} from 'domain/time/instant';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
 import {deleteUnusedStationKeys} from 'store/stations/stationKeys';
 import {listStationOverviews} from 'store/stations/stationOverviews';
-import {getStationChartRange} from 'domain/stations/observedSeries';
-import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
 
 interface StationUpdate {
   station: Station;
@@ -26,11 +26,15 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
       providesTags: ['Location', 'Station'],
     }),
     getLightningKm: build.query<number | null, string>({
-      queryFn: createQueryFn(async ({database}, id) => (await listAlertSubscriptions(database)).find(({locationId}) => locationId === id)?.lightningKm ?? null),
+      queryFn: createQueryFn(
+        async ({database}, id) => (await listAlertSubscriptions(database)).find(({locationId}) => locationId === id)?.lightningKm ?? null,
+      ),
     }),
     /** The observations that a chart can show. */
     listObservations: build.query<Observation[], string>({
-      queryFn: createQueryFn(({clock, database}, stationId) => listObservationsSince(database, stationId, getStationChartRange(clock.getTime()).start)),
+      queryFn: createQueryFn(({clock, database}, stationId) =>
+        listObservationsSince(database, stationId, getStationChartRange(clock.getTime()).start),
+      ),
       providesTags: ['Location', 'Station'],
     }),
     listProviderAccuracies: build.query<ProviderAccuracy[], {locationId: string; dayCount: number}>({
@@ -68,4 +72,10 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
   }),
 });
 
-export const {useListStationsQuery, useGetLightningKmQuery, useListObservationsQuery, useListProviderAccuraciesQuery, useDeleteStationMutation} = stationsApi;
+export const {
+  useListStationsQuery,
+  useGetLightningKmQuery,
+  useListObservationsQuery,
+  useListProviderAccuraciesQuery,
+  useDeleteStationMutation,
+} = stationsApi;

@@ -1,7 +1,7 @@
 import {mapValues} from 'es-toolkit';
 
-import {createLoopbackStationClient} from 'tests/support/loopbackStationClient';
 import {sendJson} from 'tests/support/loopbackServer';
+import {createLoopbackStationClient} from 'tests/support/loopbackStationClient';
 import {readSampleFile} from 'tests/support/samples';
 import {createConnection, STATION_ID} from 'tests/support/stations';
 

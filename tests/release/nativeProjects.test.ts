@@ -4,8 +4,8 @@ import {join, resolve} from 'node:path';
 
 import {difference} from 'es-toolkit';
 
-import {runExpo} from 'tests/release/runExpo';
 import {WIDGET_ICONS} from 'domain/widgets/widgetContent';
+import {runExpo} from 'tests/release/runExpo';
 
 const EXCLUDED_ENTRIES = ['.cache', '.git', 'android', 'dev', 'ios', 'node_modules', 'server'];
 
@@ -32,9 +32,26 @@ describe('the iOS project', () => {
   it('has the display name', () => {
     expect(readProjectFile('ios/Clearspell/Info.plist')).toMatch(/<key>CFBundleDisplayName<\/key>\s*<string>Clearspell<\/string>/);
   });
+
+  it('says why it uses the local network', () => {
+    expect(readProjectFile('ios/Clearspell/Info.plist')).toMatch(
+      /<key>NSLocalNetworkUsageDescription<\/key>\s*<string>Clearspell reads your weather station/,
+    );
+  });
+
+  it('allows plain HTTP only on the local network', () => {
+    const infoPlist = readProjectFile('ios/Clearspell/Info.plist');
+
+    expect(infoPlist).toMatch(/<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+    expect(infoPlist).toMatch(/<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  });
 });
 
 describe('the Android project', () => {
+  it('allows plain HTTP to a station gateway in a release build', () => {
+    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
+  });
+
   it('has the application id', () => {
     expect(readProjectFile('android/app/build.gradle')).toMatch(/applicationId\W+app\.clearspell['"]/);
   });
