@@ -18,13 +18,18 @@ pub enum IngestError {
     MixedGrids(PathBuf),
     #[error("bbox does not intersect the grid of the run")]
     OutsideBoundingBox,
-    #[error("the run of {run_at} is incomplete: it ends at {ends_at}, before the stored run does")]
+    #[error(
+        "the run of {run_at} in {path} is incomplete: it ends at {ends_at}, before the stored run does"
+    )]
     IncompleteRun {
+        path: PathBuf,
         run_at: Timestamp,
         ends_at: Timestamp,
     },
     #[error("the run of {run_at} is overdue: {url} answered 404 Not Found")]
     OverdueRun { run_at: Timestamp, url: String },
+    #[error("downloads are suspended until {0}, as the producer's Retry-After header requested")]
+    Suspended(Timestamp),
     #[error("{url} is no usable index: {reason}")]
     InvalidIndex { url: String, reason: String },
     #[error("{url} sent an invalid byte range")]

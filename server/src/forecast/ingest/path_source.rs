@@ -32,6 +32,7 @@ pub fn ingest_path(ingester: &Ingester, path: &Path) -> Result<(), IngestError> 
     let decoder = ingester.open_files(&paths)?;
     if stored_run.is_some_and(|run| is_incomplete(&decoder, &run)) {
         return Err(IngestError::IncompleteRun {
+            path: path.to_owned(),
             run_at: decoder.catalog.run_at,
             ends_at: to_timestamp(decoder.series_layout.last_hour()),
         });
@@ -61,10 +62,10 @@ fn describe_files(paths: &[PathBuf]) -> Result<Vec<String>, SourceError> {
     paths.iter().map(describe_file).collect()
 }
 
-/// The steps of a new run appear gradually, and a directory does not say how many will follow.
+/// Steps are written and deleted gradually, and a directory does not say how many a run has.
 fn is_incomplete(decoder: &RunDecoder, stored_run: &ModelRun) -> bool {
     let age_difference = decoder.catalog.run_at.duration_since(stored_run.run_at());
-    age_difference.is_positive()
+    !age_difference.is_negative()
         && age_difference < MAX_RUN_AGE_DIFFERENCE
         && decoder.series_layout.last_hour() < stored_run.manifest.series.last_hour()
 }
