@@ -1,31 +1,15 @@
-//! Values that ecCodes decoded from real model output.
-
 use std::fs::File;
 
 use clearspell_server::grid::grib::{GribError, Message, scan_messages};
 use itertools::Itertools;
-use jiff::Timestamp;
-use serde::Deserialize;
 
-use crate::support::get_sample_path;
+use super::{ExpectedValue, get_model_path, read_expected_values};
 
 /// The only samples on an unstructured grid.
 const UNSTRUCTURED_FILE_PREFIX: &str = "icon/icon_d2_";
 
-#[derive(Debug, Deserialize)]
-struct ExpectedValue {
-    file: String,
-    message_index: usize,
-    short_name: String,
-    valid_time: Timestamp,
-    latitude: f64,
-    longitude: f64,
-    value: f32,
-    parameter: String,
-}
-
 fn open_sample(name: &str) -> File {
-    File::open(get_sample_path("models").join(name)).unwrap()
+    File::open(get_model_path(name)).unwrap()
 }
 
 fn assert_headers(message: &Message, expected: &ExpectedValue) {
@@ -40,11 +24,8 @@ fn assert_headers(message: &Message, expected: &ExpectedValue) {
 
 #[test]
 fn decodes_every_expected_value_on_a_regular_grid() {
-    let rows: Vec<ExpectedValue> = csv::Reader::from_reader(open_sample("expected_values.csv"))
-        .deserialize::<ExpectedValue>()
-        .map(Result::unwrap)
-        .filter(|row| !row.file.starts_with(UNSTRUCTURED_FILE_PREFIX))
-        .collect();
+    let mut rows = read_expected_values();
+    rows.retain(|row| !row.file.starts_with(UNSTRUCTURED_FILE_PREFIX));
     assert_eq!(rows.len(), 633);
 
     for ((name, message_index), rows) in &rows.iter().chunk_by(|row| (&row.file, row.message_index))
