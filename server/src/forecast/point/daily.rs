@@ -9,9 +9,12 @@ use super::condition::{FOG_CODE, find_cloud_code};
 use super::rounding::{round_to_direction, round_to_percent, round_to_tenth};
 
 const HOUR: SignedDuration = SignedDuration::from_hours(1);
+/// A new server has no hours before its first run. From noon, they still include the day's high.
+const MIN_FIRST_DAY_HOUR_COUNT: usize = 12;
 
-/// A local day, in the units of `HourlyForecast`. A minimum, maximum or sum is null unless every
-/// hour of the day has a value; the other fields describe the hours that do.
+/// A local day, in the units of `HourlyForecast`. A minimum, maximum or sum is null if one of the
+/// day's hours has no value, or if the forecast starts after noon. The other fields describe the
+/// hours that have a value.
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DailyForecast {
@@ -54,10 +57,10 @@ pub fn summarize_days(hourly: &[HourlyForecast], time_zone: &TimeZone) -> Vec<Da
         let date = get_date(first_hour.time);
         let hour_count = remaining_hours.partition_point(|hour| get_date(hour.time) <= date);
         let (hours, later_hours) = remaining_hours.split_at(hour_count);
-        let has_start = get_date(first_hour.time - HOUR) != date;
         let has_end = get_date(hours[hour_count - 1].time + HOUR) != date;
         if has_end || days.is_empty() {
-            days.push(summarize_day(date, hours, has_start && has_end));
+            let is_covered = has_end && hour_count >= MIN_FIRST_DAY_HOUR_COUNT;
+            days.push(summarize_day(date, hours, is_covered));
         }
         remaining_hours = later_hours;
     }
@@ -66,13 +69,13 @@ pub fn summarize_days(hourly: &[HourlyForecast], time_zone: &TimeZone) -> Vec<Da
 
 type ValueGetter = fn(&HourlyForecast) -> Option<f32>;
 
-fn summarize_day(date: Date, hours: &[HourlyForecast], is_whole_day: bool) -> DailyForecast {
+fn summarize_day(date: Date, hours: &[HourlyForecast], is_covered: bool) -> DailyForecast {
     let reduce_values = |get_value: ValueGetter, combine: fn(f32, f32) -> f32| {
         let result = hours
             .iter()
             .map(get_value)
             .reduce(|first, second| Some(combine(first?, second?)));
-        result.flatten().filter(|_| is_whole_day)
+        result.flatten().filter(|_| is_covered)
     };
     let cloud_mean = compute_mean(hours, |hour| hour.cloud.map(f32::from));
     DailyForecast {
@@ -172,8 +175,15 @@ mod tests {
     }
 
     #[test]
-    fn partly_covered_first_day_has_no_extremes_or_sum() {
-        let day = &summarize_in_zone(&create_hours("2026-01-01T06:00:00Z", 42), "UTC")[0];
+    fn first_day_that_starts_by_noon_describes_its_remaining_hours() {
+        let day = &summarize_in_zone(&create_hours("2026-01-01T12:00:00Z", 42), "UTC")[0];
+
+        assert_eq!([day.temp_max, day.precipitation], [Some(11.0), Some(12.0)]);
+    }
+
+    #[test]
+    fn first_day_that_starts_after_noon_has_no_extremes_or_sum() {
+        let day = &summarize_in_zone(&create_hours("2026-01-01T13:00:00Z", 42), "UTC")[0];
 
         assert_eq!([day.temp_min, day.temp_max, day.precipitation], [None; 3]);
     }
