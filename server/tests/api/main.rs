@@ -6,6 +6,7 @@
 
 mod analytics;
 mod bucket_listing;
+mod forecast;
 mod geocode;
 mod hazards;
 mod health;

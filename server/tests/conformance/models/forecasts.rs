@@ -122,7 +122,7 @@ async fn hourly_precipitation_adds_up_to_the_accumulations_from_step_zero() {
 }
 
 #[tokio::test]
-async fn full_gfs_run_has_15_complete_days_in_nantes() {
+async fn full_gfs_run_has_16_complete_days_in_nantes() {
     let run = SampleRun::ingest(GFS_BISCAY).await;
 
     let days = run.get_records(47.22, -1.55, "daily").await;
@@ -131,7 +131,7 @@ async fn full_gfs_run_has_15_complete_days_in_nantes() {
         days.iter()
             .filter(|day| list_null_keys(day).is_empty())
             .count(),
-        15
+        16
     );
 }
 
