@@ -12,10 +12,10 @@ import {TemperatureRangeBar} from 'components/forecast/TemperatureRangeBar';
 import {WeatherIcon} from 'components/forecast/WeatherIcon';
 import {Text} from 'components/text/Text';
 import {getCondition} from 'domain/condition';
-import {findHourAt, ForecastDay} from 'domain/forecast';
+import {findHourAt} from 'domain/forecast';
 import {getLocalDate, LocalDate} from 'domain/time/localDate';
-import {formatWeekday} from 'domain/time/timeFormatter';
 import {formatQuantity} from 'domain/units';
+import {formatDayLabel, listUpcomingDays, UpcomingDay} from 'domain/upcomingDays';
 import {useFontScale} from 'hooks/useFontScale';
 import {useNow} from 'hooks/useNow';
 import {useOpenDetail} from 'hooks/useOpenDetail';
@@ -24,8 +24,8 @@ import {useUnits} from 'hooks/useUnits';
 const MAX_DAY_COUNT = 14;
 
 interface DailyRowProps {
-  day: ForecastDay;
-  days: ForecastDay[];
+  day: UpcomingDay;
+  days: UpcomingDay[];
   today: LocalDate;
   currentTemp: number | null;
 }
@@ -34,7 +34,7 @@ const DailyRow: FC<DailyRowProps> = ({day, days, today, currentTemp}) => {
   const units = useUnits();
   const fontScale = useFontScale();
   const isToday = day.date === today;
-  const label = isToday ? 'Today' : `${formatWeekday(day.date)} ${Number(day.date.slice(-2))}`;
+  const label = formatDayLabel(day, today);
   const low = formatQuantity(day.tempMin, 'temp', units);
   const high = formatQuantity(day.tempMax, 'temp', units);
   const values = [
@@ -76,7 +76,7 @@ export const DailyCard: FC<CardProps> = ({card, location, forecast}) => {
   const openDetail = useOpenDetail('temperature', card.options.provider);
   const now = useNow();
   const today = getLocalDate(now, location.timezone);
-  const days = forecast.daily.filter(({date}) => date >= today).slice(0, MAX_DAY_COUNT);
+  const days = listUpcomingDays(forecast, now, location.timezone).slice(0, MAX_DAY_COUNT);
   const currentTemp = findHourAt(forecast, now)?.temp ?? null;
 
   return (

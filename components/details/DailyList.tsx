@@ -75,7 +75,7 @@ export const DailyList: FC<DailyListProps> = ({definition, forecast, timezone}) 
   const now = useNow();
   const units = useUnits();
   const today = getLocalDate(now, timezone);
-  const rows = listDailyRows(definition, forecast, today, units);
+  const rows = listDailyRows(definition, forecast, {now, timezone, units});
   const days = rows.map(({day}) => day);
   const title = formatTitleWithUnit(rows.length === 1 ? '1 day' : `${rows.length} days`, definition.quantity, units);
   const caption = [...definition.dailyNotes, definition.dailyValue].map(({label}) => label).join(', ');

@@ -6,7 +6,11 @@ import {METRIC_UNITS, UNITS_BY_MEASUREMENT_SYSTEM} from 'domain/units';
 const LOCAL_MIDNIGHT = Date.parse('2026-05-31T23:00Z');
 
 const listRows = (variable, scenario, units = METRIC_UNITS) =>
-  listDailyRows(DETAIL_DEFINITIONS[variable], createForecast({now: LOCAL_MIDNIGHT, scenario}), '2026-06-01', units);
+  listDailyRows(DETAIL_DEFINITIONS[variable], createForecast({now: LOCAL_MIDNIGHT, scenario}), {
+    now: LOCAL_MIDNIGHT,
+    timezone: 'Europe/Lisbon',
+    units,
+  });
 
 it('lists 14 days from today', () => {
   const labels = listRows('temperature').map(({label}) => label);

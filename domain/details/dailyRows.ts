@@ -4,9 +4,10 @@ import {computeValueDomain} from 'domain/charts/chartAxes';
 import {formatWithSymbol} from 'domain/charts/chartSeries';
 import {DetailDefinition} from 'domain/details/detailDefinitions';
 import {Forecast, ForecastDay} from 'domain/forecast';
-import {addDays, LocalDate} from 'domain/time/localDate';
-import {formatWeekday} from 'domain/time/timeFormatter';
+import {Instant} from 'domain/time/instant';
+import {addDays, getLocalDate} from 'domain/time/localDate';
 import {formatQuantity, Units} from 'domain/units';
+import {formatDayLabel, listUpcomingDays} from 'domain/upcomingDays';
 
 export const DETAIL_DAY_COUNT = 14;
 
@@ -23,18 +24,18 @@ export interface DailyRow {
 
 export const listDailyRows = (
   {quantity, dailyNotes, dailyValue}: DetailDefinition,
-  {daily}: Forecast,
-  today: LocalDate,
-  units: Units,
+  forecast: Forecast,
+  {now, timezone, units}: {now: Instant; timezone: string; units: Units},
 ): DailyRow[] => {
-  const days = daily.filter(({date}) => date >= today).slice(0, DETAIL_DAY_COUNT);
+  const today = getLocalDate(now, timezone);
+  const days = listUpcomingDays(forecast, now, timezone).slice(0, DETAIL_DAY_COUNT);
   const values = days.map(day => day[dailyValue.field]).filter(value => value !== null);
   const getBarPercent = scaleLinear(computeValueDomain(values, quantity), [0, 100]).nice(2);
 
   return days.map(day => {
     const previousDate = addDays(day.date, -1);
-    const previousDay = daily.find(({date}) => date === previousDate);
-    const label = day.date === today ? 'Today' : `${formatWeekday(day.date)} ${Number(day.date.slice(-2))}`;
+    const previousDay = forecast.daily.find(({date}) => date === previousDate);
+    const label = formatDayLabel(day, today);
     const notes = dailyNotes.map(note => ({label: note.label, text: note.format({day, previousDay, units})}));
     const value = day[dailyValue.field];
     const cells = [...notes, {label: dailyValue.label, text: formatQuantity(value, quantity, units)}];
