@@ -1,6 +1,7 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {Directory, File, Paths} from 'expo-file-system';
-import {shareAsync} from 'expo-sharing';
+import {shareAsync, SharingOptions} from 'expo-sharing';
+import {Share} from 'react-native';
 
 import {FileTransfer} from 'services/FileTransfer';
 
@@ -10,12 +11,18 @@ const openDirectory = (): Directory => {
   return directory;
 };
 
+/** The file is not deleted here, because an Android app may read it after the share sheet has closed. */
+const shareFile = async (fileName: string, bytes: Uint8Array, options: SharingOptions): Promise<void> => {
+  const file = new File(openDirectory(), fileName);
+  await file.write(bytes);
+  await shareAsync(file.uri, options);
+};
+
 export const expoFileTransfer: FileTransfer = {
-  // The file is not deleted here, because an Android app may read it after the share sheet has closed.
-  shareJsonFile: async (fileName, bytes) => {
-    const file = new File(openDirectory(), fileName);
-    await file.write(bytes);
-    await shareAsync(file.uri, {mimeType: 'application/json', UTI: 'public.json'});
+  shareJsonFile: (fileName, bytes) => shareFile(fileName, bytes, {mimeType: 'application/json', UTI: 'public.json'}),
+  shareCalendarFile: (fileName, bytes) => shareFile(fileName, bytes, {mimeType: 'text/calendar', UTI: 'com.apple.ical.ics'}),
+  shareText: async message => {
+    await Share.share({message});
   },
   pickFile: async () => {
     // No type filter: a renamed or downloaded file often has another media type.

@@ -44,3 +44,24 @@ test("check 14: raising Drone's gust limit to 45 km/h adds windows", async ({pag
 
   await expect(page.getByRole('button', {name: 'Both forecasts agree'})).toHaveCount(7);
 });
+
+test('check 15: a followed window that a new forecast invalidates gives exactly one notification', async ({page}) => {
+  const notifications = page.getByRole('region', {name: 'System notifications'}).getByRole('article');
+  await openActivity(page, 'Clear morning', 'Run');
+  await page
+    .getByRole('button', {name: /^Follow \w+ 07:00–10:00/})
+    .last()
+    .click();
+  await expect(page.getByRole('button', {name: /^Unfollow/})).toBeVisible();
+
+  await selectDeveloperOption(page, 'Forecast', 'Wet morning');
+
+  await expect(notifications).toHaveText([/Run window is off: rain too likely.*Nearest good window: .* 12:00–22:00/]);
+  await clickButton(page, 'Run window is off');
+  await expect(page.getByRole('heading', {name: '12:00–22:00'})).toBeVisible();
+
+  await page.reload();
+  await page.getByRole('tab', {name: 'Activities'}).click();
+  await expect(page.getByRole('heading', {name: 'Changed since you followed'})).toBeVisible();
+  await expect(notifications).toHaveCount(0);
+});

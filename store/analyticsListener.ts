@@ -8,6 +8,7 @@ import {forecastsApi} from 'store/forecastsApi';
 import {locationsApi} from 'store/locationsApi';
 import {StartListening} from 'store/StartListening';
 import {stationsApi} from 'store/stations/stationsApi';
+import {windowSubscriptionsApi} from 'store/windowSubscriptionsApi';
 import {AnalyticsEvent} from 'types/generated';
 
 type ActionPredicate = (action: UnknownAction) => boolean;
@@ -23,6 +24,7 @@ const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['location_deleted', locationsApi.endpoints.deleteLocation.matchFulfilled],
   ['dashboard_saved', dashboardsApi.endpoints.saveDashboard.matchFulfilled],
   ['station_added', stationsApi.endpoints.addStation.matchFulfilled],
+  ['window_followed', windowSubscriptionsApi.endpoints.addWindowSubscription.matchFulfilled],
   ['activities_viewed', matchScreenViewed('activities')],
   ['map_viewed', matchScreenViewed('map')],
   // A call that joins a request in flight is also rejected, but without a value.

@@ -8,7 +8,7 @@ import {convertToFailure, Failure} from 'services/ServiceError';
 /** Each resource injects its endpoints from its own file, and adds any further tag type with `enhanceEndpoints`. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['Dashboard', 'Forecast', 'Location', 'Settings'],
+  tagTypes: ['Dashboard', 'Forecast', 'Location', 'Permission', 'Settings'],
   // By default, invalidation waits for every pending query, so a slow request would delay the result of a local save.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),

@@ -3,6 +3,7 @@ import {AppDispatch} from 'store/createStore';
 import {refreshStaleForecasts} from 'store/forecastCache';
 import {pollStations} from 'store/stations/stationPolling';
 import {rewriteWidgets} from 'store/widgetsApi';
+import {syncWindowNotifications} from 'store/windowNotifications';
 import {chainSteps} from 'utils/chainSteps';
 
 export interface BackgroundTaskPart {
@@ -13,7 +14,7 @@ export interface BackgroundTaskPart {
 }
 
 /** The steps after the refresh read the cache, so they are still useful when it fails. */
-const FORECAST_STEPS = [refreshStaleForecasts, rewriteWidgets];
+const FORECAST_STEPS = [refreshStaleForecasts, syncWindowNotifications, rewriteWidgets];
 
 /** The parts run concurrently, so steps that depend on each other belong in one part. */
 export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [

@@ -17,7 +17,7 @@ const fetchHazardReport = async (
   return report;
 };
 
-const hazardsApi = api.injectEndpoints({
+export const hazardsApi = api.injectEndpoints({
   endpoints: build => ({
     fetchHazardReport: build.query<HazardReport, HazardArea>({
       queryFn: createQueryFn(fetchHazardReport),

@@ -4,9 +4,13 @@ import {logger} from 'logging/logger';
 import {Services} from 'services';
 import {registerAnalyticsListener} from 'store/analyticsListener';
 import {StartListening} from 'store/StartListening';
+import {registerWindowNotificationListener} from 'store/windowNotifications';
 
 /** A feature that reacts to other features' actions adds its function here. */
-const LISTENER_REGISTRATIONS: ((startListening: StartListening) => void)[] = [registerAnalyticsListener];
+const LISTENER_REGISTRATIONS: ((startListening: StartListening) => void)[] = [
+  registerAnalyticsListener,
+  registerWindowNotificationListener,
+];
 
 export const createListeners = (services: Services): Middleware => {
   const {middleware, startListening} = createListenerMiddleware({

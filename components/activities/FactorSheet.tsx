@@ -7,6 +7,7 @@ import {HourStrip} from 'components/activities/HourStrip';
 import {NoWindowSuggestions} from 'components/activities/NoWindowSuggestions';
 import {PlanViewProps} from 'components/activities/PlanViewProps';
 import {ScoreBadge} from 'components/activities/ScoreBadge';
+import {WindowActions} from 'components/activities/subscriptions/WindowActions';
 import {WindowTags} from 'components/activities/WindowTags';
 import {Button} from 'components/content/Button';
 import {Disclaimer} from 'components/content/Disclaimer';
@@ -58,6 +59,7 @@ const ScoreExplanation: FC<SelectionViewProps> = ({plan, alternatives, selection
           </Row>
         )}
       </ExplanationBox>
+      {selection.kind === 'window' && selection.window.end > plan.inputs.now && <WindowActions plan={plan} window={selection.window} />}
       <ActivityDetailList plan={plan} hours={hours} />
       <FactorList factors={factors} />
     </>

@@ -4,6 +4,8 @@ import {BestWindowBanner} from 'components/activities/BestWindowBanner';
 import {FactorRow} from 'components/activities/FactorRow';
 import {NoWindowSuggestions} from 'components/activities/NoWindowSuggestions';
 import {PlanViewProps} from 'components/activities/PlanViewProps';
+import {ChangedSubscriptionsPanel} from 'components/activities/subscriptions/ChangedSubscriptionsPanel';
+import {NotificationsOffBanner} from 'components/activities/subscriptions/NotificationsOffBanner';
 import {WeekGridPanel} from 'components/activities/WeekGridPanel';
 import {WindowListPanel} from 'components/activities/WindowListPanel';
 import {Button} from 'components/content/Button';
@@ -47,9 +49,11 @@ export const WeekView = memo<WeekViewProps>(function WeekView({onEditLimits, ...
 
   return (
     <>
+      <ChangedSubscriptionsPanel plan={plan} onSelect={onSelect} />
       {bestWindow && <BestWindowBanner {...viewProps} window={bestWindow} />}
       {cause && <NoWindowPanel {...viewProps} cause={cause} onEditLimits={onEditLimits} />}
       <WeekGridPanel plan={plan} limitingRule={cause?.kind === 'limitingFactor' ? cause.factor.rule : undefined} onSelect={onSelect} />
+      <NotificationsOffBanner />
       {plan.windows.length > 0 && <WindowListPanel {...viewProps} />}
     </>
   );

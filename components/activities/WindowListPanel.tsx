@@ -7,6 +7,7 @@ import {FactorStatusLabel} from 'components/activities/FactorStatusLabel';
 import {PlanViewProps} from 'components/activities/PlanViewProps';
 import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {SelectionTarget} from 'components/activities/SelectionTarget';
+import {SubscriptionBell} from 'components/activities/subscriptions/SubscriptionBell';
 import {WindowTitle} from 'components/activities/WindowTitle';
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {Column, Row} from 'components/core/Stack';
@@ -26,16 +27,21 @@ export const WindowRow: FC<PlanViewProps & {window: ActivityWindow}> = ({plan, w
   const agreement = computeProviderAgreement(window, alternatives);
 
   return (
-    <SelectionTarget kind="window" start={window.start} onSelect={onSelect}>
-      <Row gap={12} paddingVertical={8}>
-        <ScoreBadge score={window.score} />
-        <Column flex={1}>
-          <WindowTitle plan={plan} window={window} />
-          {bestRange && <Text variant="footnote" color="textSecondary">{`Best ${formatTimeRange(bestRange)}`}</Text>}
-          {agreement && <AgreementLabel agreement={agreement} />}
-        </Column>
-      </Row>
-    </SelectionTarget>
+    <Row gap={4}>
+      <Column flex={1}>
+        <SelectionTarget kind="window" start={window.start} onSelect={onSelect}>
+          <Row gap={12} paddingVertical={8}>
+            <ScoreBadge score={window.score} />
+            <Column flex={1}>
+              <WindowTitle plan={plan} window={window} />
+              {bestRange && <Text variant="footnote" color="textSecondary">{`Best ${formatTimeRange(bestRange)}`}</Text>}
+              {agreement && <AgreementLabel agreement={agreement} />}
+            </Column>
+          </Row>
+        </SelectionTarget>
+      </Column>
+      {window.end > plan.inputs.now && <SubscriptionBell plan={plan} window={window} />}
+    </Row>
   );
 };
 

@@ -26,7 +26,7 @@ export const DeviceStateSync: FC = () => {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
-        dispatch(api.util.invalidateTags(['Dashboard', 'Location']));
+        dispatch(api.util.invalidateTags(['Dashboard', 'Location', 'Permission']));
         void updateCurrentLocation();
       }
     });

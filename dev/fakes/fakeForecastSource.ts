@@ -11,13 +11,15 @@ const PROVIDERS: Provider[] = [
   {id: 'ifs', name: 'ECMWF', attribution: 'Canned values in place of ECMWF IFS'},
 ];
 
+const STEADY_RAIN = {rainProb: 90, precipitation: 2, cloud: 100, lowMidCloud: 100, weatherCode: 61};
+
 export const FORECAST_SCENARIOS = {
   clearAndCalm: () => ({}),
   gustsAllDay: () => ({gust: 50, wind: 32}),
   moderateGusts: () => ({gust: 33, wind: 20}),
   eveningShower: ({localHour}) => (localHour === 20 ? {rainProb: 90, precipitation: 2, weatherCode: 80} : {}),
-  clearMorning: ({localHour}) =>
-    localHour >= 7 && localHour < 10 ? {} : {rainProb: 90, precipitation: 2, cloud: 100, lowMidCloud: 100, weatherCode: 61},
+  clearMorning: ({localHour}) => (localHour >= 7 && localHour < 10 ? {} : STEADY_RAIN),
+  wetMorning: ({localHour}) => (localHour < 12 ? STEADY_RAIN : {}),
 } satisfies Record<string, ForecastScenario>;
 
 export interface FakeForecastSource extends ForecastSource {

@@ -96,7 +96,7 @@ export const getProblemLabel = (factor: Factor): string => {
 };
 
 /** Appends the user's bound that `factor` misses, if its rule can be edited. */
-const appendUserBound = (sentence: string, factor: Factor, units: Units): string => {
+export const appendUserBound = (sentence: string, factor: Factor, units: Units): string => {
   const {rule} = factor;
   if (!isRuleEditable(rule)) {
     return sentence;

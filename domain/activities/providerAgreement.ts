@@ -3,7 +3,7 @@ import {isNotNil} from 'es-toolkit';
 import {Factor, findLimitingFactor, listFactors} from 'domain/activities/factors';
 import {describeFactorValue} from 'domain/activities/factorText';
 import {scoreHour} from 'domain/activities/hourScore';
-import {VARIABLE_DEFINITIONS} from 'domain/activities/ruleVariables';
+import {isForecastRule} from 'domain/activities/rule';
 import {MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {createScoringInputs, HourInputs, ScoringSources} from 'domain/activities/scoringInputs';
 import {ActivityWindow, computeMeanScore} from 'domain/activities/windows';
@@ -44,8 +44,7 @@ const scoreWithProvider = (window: ActivityWindow, {provider, hours: allHours}: 
   const sharedRules = window.factors
     .filter(({rule, status}) => status !== 'unavailable' && hours.every(hour => hour[rule.variable] !== null))
     .map(({rule}) => rule);
-  // Sun and Moon are the same for every provider, so they can neither confirm a window nor explain a disagreement.
-  const forecastRules = sharedRules.filter(({variable}) => ['weather', 'hazard'].includes(VARIABLE_DEFINITIONS[variable].kind));
+  const forecastRules = sharedRules.filter(isForecastRule);
   if (hours.length < window.hours.length || !forecastRules.some(({weight}) => weight > 0)) {
     return null;
   }

@@ -46,4 +46,9 @@ export const computeFactorScore = (value: number, {idealMin, idealMax, limitMin,
 export const isLimitUnreachable = (variable: RuleVariable, limit: number): boolean =>
   limit > (VARIABLE_DEFINITIONS[variable].scale?.max ?? Infinity);
 
+export const isHazardRule = ({variable}: Rule): boolean => VARIABLE_DEFINITIONS[variable].kind === 'hazard';
+
+/** Sun and Moon are the same in every forecast, so their rules can neither confirm a window nor explain a difference. */
+export const isForecastRule = ({variable}: Rule): boolean => ['weather', 'hazard'].includes(VARIABLE_DEFINITIONS[variable].kind);
+
 export const isRuleEditable = ({variable}: Rule): boolean => VARIABLE_DEFINITIONS[variable].scale !== undefined;

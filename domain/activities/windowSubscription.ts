@@ -1,10 +1,15 @@
 import {z} from 'zod';
 
 import {ACTIVITY_IDS} from 'domain/activities/activityId';
-import {DAY_MS} from 'domain/time/instant';
+import {ActivityWindow, isLongWindow} from 'domain/activities/windows';
+import {DAY_MS, Instant, MINUTE_MS} from 'domain/time/instant';
+import {addDays, getInstantAt, getLocalDate, getMinuteOfDay} from 'domain/time/localDate';
 
 /** The longest window is a 25-hour day. */
 const MAX_DURATION_MS = 2 * DAY_MS;
+const REMINDER_LEAD_MS = 30 * MINUTE_MS;
+const MORNING_START_MINUTE = 7 * 60;
+const EVENING_REMINDER_MINUTE = 20 * 60;
 
 const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
 
@@ -24,3 +29,19 @@ export const windowSubscriptionSchema = z
     error: 'A window must end within two days after its start.',
   });
 export type WindowSubscription = z.infer<typeof windowSubscriptionSchema>;
+
+export type NewWindowSubscription = Omit<WindowSubscription, 'id'>;
+
+/** The first hour of a long window is no reason to wake the user, so one that starts before 07:00 has its reminder on the previous evening. */
+const getReminderTime = ({start, hours}: ActivityWindow, timezone: string, now: Instant): Instant | null => {
+  const previousEvening = getInstantAt(addDays(getLocalDate(start, timezone), -1), EVENING_REMINDER_MINUTE, timezone);
+  if (isLongWindow(hours) && getMinuteOfDay(start, timezone) < MORNING_START_MINUTE && previousEvening > now) {
+    return previousEvening;
+  }
+  return start - REMINDER_LEAD_MS > now ? start - REMINDER_LEAD_MS : null;
+};
+
+export const createWindowSubscription = (window: ActivityWindow, timezone: string, now: Instant): NewWindowSubscription => {
+  const {locationId, activityId, start, end} = window;
+  return {locationId, activityId, start, end, reminderAt: getReminderTime(window, timezone, now)};
+};

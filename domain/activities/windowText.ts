@@ -7,9 +7,10 @@ import {ActivityPlan, isNightActivity, listPlanHours} from 'domain/activities/pl
 import {RuleVariable} from 'domain/activities/ruleVariables';
 import {MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {ActivityWindow} from 'domain/activities/windows';
+import {Location} from 'domain/location';
 import {TimeRange} from 'domain/time/instant';
-import {getLocalDate, LocalDate} from 'domain/time/localDate';
-import {formatRelativeDay, formatWeekday, TimeFormatter} from 'domain/time/timeFormatter';
+import {getDayRange, getLocalDate, LocalDate} from 'domain/time/localDate';
+import {formatDayAndMonth, formatRelativeDay, formatWeekday, TimeFormatter} from 'domain/time/timeFormatter';
 import {Units} from 'domain/units';
 
 const MAX_DRY_RAIN_PROB = 20;
@@ -32,11 +33,26 @@ export const formatPlanDay = (date: LocalDate, {activity, days, inputs}: Activit
 export const formatShortPlanDay = (date: LocalDate, plan: ActivityPlan): string =>
   date === plan.days[0]?.date ? formatPlanDay(date, plan) : formatWeekday(date);
 
+const formatRangeSuffix = (range: TimeRange, day: TimeRange | undefined, {formatTimeRange}: TimeFormatter): string =>
+  range.start === day?.start && range.end === day.end ? ', any time' : ` ${formatTimeRange(range)}`;
+
 /** "Today 07:00–10:00", or "Today, any time" for a whole day. */
-export const formatPlanRange = (range: TimeRange, plan: ActivityPlan, {formatTimeRange}: TimeFormatter): string => {
+export const formatPlanRange = (range: TimeRange, plan: ActivityPlan, timeFormatter: TimeFormatter): string => {
   const day = plan.days.find(({start, end}) => range.start >= start && range.start < end);
   const dayText = formatPlanDay(day?.date ?? getLocalDate(range.start, plan.inputs.location.timezone), plan);
-  return range.start === day?.start && range.end === day.end ? `${dayText}, any time` : `${dayText} ${formatTimeRange(range)}`;
+  return dayText + formatRangeSuffix(range, day, timeFormatter);
+};
+
+export interface WindowTextContext {
+  location: Location;
+  timeFormatter: TimeFormatter;
+  units: Units;
+}
+
+/** "Wed 3 Jun 07:00–10:00". For text that can be read on a later day, when "Tomorrow" would be wrong. */
+export const formatDatedRange = (range: TimeRange, {location, timeFormatter}: WindowTextContext): string => {
+  const date = getLocalDate(range.start, location.timezone);
+  return `${formatWeekday(date)} ${formatDayAndMonth(date)}${formatRangeSuffix(range, getDayRange(date, location.timezone), timeFormatter)}`;
 };
 
 /** "Dry, light wind, 14–19°." A variable that is missing for any hour is left out. */

@@ -56,9 +56,11 @@ export const findWindowSequences = (hours: ScoredHour[], dayBoundaries: Instant[
   );
 };
 
+export const isLongWindow = (hours: ScoredHour[]): boolean => hours.length > MAX_SHORT_WINDOW_HOUR_COUNT;
+
 /** The best two hours of a long window that have not ended. */
 export const findBestRange = ({activityId, hours}: Pick<ActivityWindow, 'activityId' | 'hours'>, now: Instant): TimeRange | undefined => {
-  if (hours.length <= MAX_SHORT_WINDOW_HOUR_COUNT) {
+  if (!isLongWindow(hours)) {
     return undefined;
   }
   const candidates = windowed(

@@ -1,12 +1,11 @@
 import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
-import {getDashboard} from 'database/dashboardRepository';
-import {getSettings} from 'database/settingsRepository';
 import {StationOverview} from 'domain/stations/pollState';
 import {StationReading} from 'domain/stations/reading';
 import {findNewStrike} from 'domain/stations/strikes';
 import {createTimeFormatter} from 'domain/time/timeFormatter';
 import {formatQuantity} from 'domain/units';
 import {Services} from 'services';
+import {readLocationUnits} from 'store/locationUnits';
 import {showLightningNotification} from 'store/notifications';
 
 /** Notifies if `reading` adds a strike to `pollState` that is within the linked location's lightning distance. */
@@ -24,7 +23,7 @@ export const notifyOfNewStrike = async (
   if (lightningKm === null || Math.round(strike.distanceKm) > lightningKm) {
     return;
   }
-  const units = (await getDashboard(database, location.id)).units ?? (await getSettings(database)).units ?? regionSettings.units;
+  const units = await readLocationUnits(services, location.id);
   const distanceText = formatQuantity(strike.distanceKm * 1000, 'distance', units, 0);
   const timeText = createTimeFormatter(location.timezone, regionSettings.uses24HourClock).formatTime(strike.time);
   await showLightningNotification(
