@@ -1,6 +1,7 @@
 //! The production router and jobs, with sample data and a clock handed in.
 
 mod database;
+mod sample_hazards;
 mod sample_radar;
 mod sample_runs;
 mod sample_weather;
@@ -19,6 +20,7 @@ use clearspell_server::state::AppState;
 use clearspell_server::{http, jobs, logging, server};
 use jiff::Timestamp;
 
+use crate::sample_hazards::{SampleHazardJob, delete_samples};
 use crate::sample_radar::SampleRadar;
 use crate::sample_runs::SampleRunJob;
 
@@ -52,11 +54,15 @@ async fn main() -> anyhow::Result<()> {
         .map_or_else(Clock::system, create_replay_clock);
 
     let sample_directory = tempfile::tempdir()?;
+    let sample_config = create_sample_config(sample_directory.path())?;
+    let sample_feed_ids = sample_config.list_feed_ids();
+    // A process that was killed has left its samples behind.
+    delete_samples(&pool, &sample_feed_ids).await?;
     let config = match &arguments.config_path {
         Some(config_path) => Config::from_file(config_path)?,
-        None => create_sample_config(sample_directory.path())?,
+        None => sample_config,
     };
-    let mut state = AppState::new(config, pool, clock.clone())?;
+    let mut state = AppState::new(config, pool.clone(), clock.clone())?;
     if arguments.config_path.is_none() {
         state.radar_feeds = Arc::new([Box::new(SampleRadar::new(clock.clone())?) as _]);
     }
@@ -71,13 +77,15 @@ async fn main() -> anyhow::Result<()> {
     let status_router = status::create_status_router(clock, arguments.config_path.is_none());
     let router = status_router.merge(http::create_router(state.clone()));
     let listener = server::bind_listener(arguments.listen_address).await?;
-    Ok(server::run_server(listener, router, job_runner, state).await?)
+    server::run_server(listener, router, job_runner, state).await?;
+    Ok(delete_samples(&pool, &sample_feed_ids).await?)
 }
 
 fn create_sample_config(sample_directory: &Path) -> anyhow::Result<Config> {
     let text = format!(
-        "data_directory = 'data'\n{}",
-        sample_runs::create_provider_config()
+        "data_directory = 'data'\n{}{}",
+        sample_runs::create_provider_config(),
+        sample_hazards::FEED_CONFIG
     );
     Ok(Config::from_toml(&text, sample_directory)?)
 }
@@ -92,7 +100,8 @@ async fn create_sample_jobs(
         .ingest_history(state)
         .await
         .map_err(anyhow::Error::from_boxed)?;
-    Ok(vec![Box::new(run_job)])
+    let hazard_job = SampleHazardJob::new(sample_directory, state.clock.clone());
+    Ok(vec![Box::new(run_job), Box::new(hazard_job)])
 }
 
 fn create_replay_clock(start_time: Timestamp) -> Clock {

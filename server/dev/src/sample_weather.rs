@@ -41,6 +41,13 @@ pub struct SampleWeather {
     pub wave_height_m: f64,
 }
 
+impl SampleWeather {
+    /// The thresholds at which a forecast gets a thunderstorm code.
+    pub fn is_thunderstorm(&self) -> bool {
+        self.cape >= 1000.0 && self.precipitation_mm_per_hour >= 0.5
+    }
+}
+
 pub fn compute_sample_weather(lat: f64, lon: f64, time: Timestamp) -> SampleWeather {
     let days = time.as_millisecond() as f64 / 86_400_000.0;
     let system = compute_system_state(lat, lon - DRIFT_DEGREES_PER_DAY * days, days);

@@ -24,9 +24,8 @@ pub(crate) use documents::{
 pub use entries::{Entries, ParseError};
 pub(crate) use entries::{FeatureCollection, PointFeature};
 pub(crate) use link_client::LinkClient;
-pub(crate) use status::{
-    FeedStatus, delete_feed_data, find_feed_status, list_feed_statuses, save_feed_status,
-};
+pub use status::delete_feed_data;
+pub(crate) use status::{FeedStatus, find_feed_status, list_feed_statuses, save_feed_status};
 
 /// The failure of an operation that combines SQL with work on a blocking thread.
 #[derive(Debug, thiserror::Error)]

@@ -1,8 +1,9 @@
 //! The `hazards` and `hazard_areas` tables.
 
 use std::collections::HashMap;
+use std::iter::repeat;
 
-use geo::Rect;
+use geo::{CoordsIter, Rect};
 use itertools::Itertools;
 use jiff::Timestamp;
 use sqlx::types::Json;
@@ -14,6 +15,8 @@ use crate::feeds::compute_digest;
 
 /// Small, because a row can hold long texts in several languages.
 const INSERT_BATCH_SIZE: usize = 100;
+/// A larger area can have several megabytes, so it gets a statement of its own.
+const MAX_BATCHED_VERTEX_COUNT: usize = 2000;
 
 /// A hazard with its simplified areas. Creating one is CPU work; do it before the transaction.
 pub struct NewHazard {
@@ -99,15 +102,26 @@ pub(super) async fn insert_hazards(
             .execute(&mut *connection)
             .await?;
     }
-    // One statement per hazard, because an exact area can have several megabytes.
-    for hazard in hazards.iter().filter(|hazard| !hazard.areas.is_empty()) {
+    insert_areas(connection, hazards).await
+}
+
+async fn insert_areas(connection: &mut MySqlConnection, hazards: &[NewHazard]) -> sqlx::Result<()> {
+    let (small_rows, large_rows): (Vec<_>, Vec<_>) = hazards
+        .iter()
+        .flat_map(|hazard| repeat(hazard.record.key).zip(&hazard.areas))
+        .partition(|(_, (_, area))| area.as_polygons().coords_count() <= MAX_BATCHED_VERTEX_COUNT);
+    for batch in small_rows
+        .chunks(INSERT_BATCH_SIZE)
+        .chain(large_rows.chunks(1))
+    {
         QueryBuilder::new("INSERT INTO hazard_areas (hazard_key, detail_level, coordinates) ")
-            .push_values(&hazard.areas, |mut row, (level, area)| {
-                row.push_bind(hazard.record.key)
+            .push_values(batch, |mut row, (hazard_key, (level, area))| {
+                row.push_bind(hazard_key)
                     .push_bind(*level as i8)
                     .push_bind(Json(area));
             })
             .build()
+            .persistent(false)
             .execute(&mut *connection)
             .await?;
     }

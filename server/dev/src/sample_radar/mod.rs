@@ -11,6 +11,7 @@ use clearspell_server::radar::{CellWindow, Frame, FrameKey, Precipitation, Radar
 use jiff::Timestamp;
 
 use self::block_nowcast::BlockNowcasts;
+pub use self::showers::find_heaviest_echo;
 use self::showers::{Area, WORLD};
 
 const FRAME_INTERVAL_SECONDS: i64 = 300;

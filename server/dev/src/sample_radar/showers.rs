@@ -1,6 +1,7 @@
 //! Radar echoes for the sample weather: its precipitation broken into cells, and a few isolated
 //! showers elsewhere, too small to change a forecast.
 
+use clearspell_server::coordinates::Position;
 use clearspell_server::grid::{Image, ProjectionError, RasterExtent, RasterGeometry};
 use clearspell_server::radar::MAX_SNOW_TEMPERATURE;
 use jiff::Timestamp;
@@ -123,4 +124,25 @@ impl Conditions {
         let to_coordinate = |index: usize| index as f32 / CELLS_PER_NODE as f32 + 0.5;
         self.nodes.sample(to_coordinate(column), to_coordinate(row))
     }
+}
+
+/// The latitude and longitude of the highest rate within about 1.3° of `center`.
+pub fn find_heaviest_echo(center: Position, time: Timestamp) -> (f64, f64) {
+    const SIDE_LENGTH: usize = 16;
+    let mut area = Area {
+        level: 3,
+        width: SIDE_LENGTH,
+        height: SIDE_LENGTH,
+        ..WORLD
+    };
+    [area.first_column, area.first_row] = [center.lon() + 180.0, 90.0 - center.lat()]
+        .map(|degrees| (degrees / area.cell_degrees()) as i32 - SIDE_LENGTH as i32 / 2);
+    let rates = area.compute_conditions(time).compute_rates();
+    let peak_index = (0..rates.values().len())
+        .max_by(|&first, &second| rates.values()[first].total_cmp(&rates.values()[second]))
+        .unwrap_or_default();
+    (
+        area.get_latitude(peak_index / SIDE_LENGTH),
+        area.get_longitude(peak_index % SIDE_LENGTH),
+    )
 }
