@@ -3,6 +3,7 @@
 use itertools::Itertools;
 use serde::Deserialize;
 use serde_json::Value;
+use serde_json::value::RawValue;
 
 use crate::coordinates::{CoordinateError, Position};
 use crate::logging::format_error_chain;
@@ -93,7 +94,8 @@ impl<T> Entries<T> {
 /// GeoJSON whose features are not yet validated.
 #[derive(Deserialize)]
 pub struct FeatureCollection {
-    pub features: Vec<Value>,
+    /// Text, because a boundary file takes ten times its size as a `Value`.
+    pub features: Vec<Box<RawValue>>,
     /// The links of OGC API Features, for pagination.
     #[serde(default)]
     pub links: Vec<Value>,

@@ -2,7 +2,6 @@
 
 use jiff::Timestamp;
 use serde::Deserialize;
-use serde_json::Value;
 
 use super::record::HazardText;
 use super::{EventType, HazardDetails, HazardKind, Language, Severity};
@@ -24,11 +23,16 @@ struct Properties {
 
 pub fn parse_usgs_feed(bytes: &[u8]) -> Result<Entries<HazardDetails>, ParseError> {
     let collection = FeatureCollection::parse(bytes)?;
-    Entries::from_results(collection.features.into_iter().map(parse_feature))
+    Entries::from_results(
+        collection
+            .features
+            .iter()
+            .map(|feature| parse_feature(feature.get())),
+    )
 }
 
-fn parse_feature(feature: Value) -> Result<Option<HazardDetails>, ParseError> {
-    let feature: PointFeature<Properties> = serde_json::from_value(feature)?;
+fn parse_feature(json: &str) -> Result<Option<HazardDetails>, ParseError> {
+    let feature: PointFeature<Properties> = serde_json::from_str(json)?;
     let marker = feature.parse_position()?;
     let properties = feature.properties;
     if properties.event_type != "earthquake" || properties.status.as_deref() == Some("deleted") {

@@ -2,7 +2,6 @@
 
 use jiff::Timestamp;
 use serde::Deserialize;
-use serde_json::Value;
 
 use super::Strike;
 use crate::feeds::{Entries, FeatureCollection, ParseError, PointFeature};
@@ -17,7 +16,7 @@ pub fn parse_geojson_strikes(collection: FeatureCollection) -> Result<Entries<St
         collection
             .features
             .into_iter()
-            .map(|feature| parse_feature(feature).map(Some)),
+            .map(|feature| parse_feature(feature.get()).map(Some)),
     )
 }
 
@@ -30,8 +29,8 @@ pub fn find_next_page_link(page: &FeatureCollection) -> Option<String> {
     link["href"].as_str().map(str::to_owned)
 }
 
-fn parse_feature(feature: Value) -> Result<Strike, ParseError> {
-    let feature: PointFeature<Properties> = serde_json::from_value(feature)?;
+fn parse_feature(json: &str) -> Result<Strike, ParseError> {
+    let feature: PointFeature<Properties> = serde_json::from_str(json)?;
     let position = feature.parse_position()?;
     Ok(Strike::new(
         feature.properties.observed,

@@ -132,7 +132,7 @@ fn parse_boundary_file(
     let entries = Entries::from_results(
         features
             .into_iter()
-            .map(|feature| parse_feature(feature, config).map(Some)),
+            .map(|feature| parse_feature(feature.get(), config).map(Some)),
     )?;
     let mut boundaries: HashMap<_, Boundary> = HashMap::new();
     for (key, part) in entries.items {
@@ -145,10 +145,10 @@ fn parse_boundary_file(
 }
 
 fn parse_feature(
-    feature: Value,
+    json: &str,
     config: &BoundaryFileConfig,
 ) -> Result<((String, String), Boundary), ParseError> {
-    let feature: Feature = serde_json::from_value(feature)?;
+    let feature: Feature = serde_json::from_str(json)?;
     let find_property = |name| feature.property(name).and_then(Value::as_str);
     let scheme = config
         .scheme
