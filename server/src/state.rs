@@ -3,6 +3,7 @@
 use std::sync::Arc;
 
 use sqlx::MySqlPool;
+use tokio::sync::Mutex;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
@@ -29,6 +30,8 @@ pub struct AppState {
     pub source_client: SourceClient,
     pub providers: Arc<Providers>,
     pub dispatcher: Arc<Dispatcher>,
+    /// Held by the job of this process that has, or waits for, the exclusive outbox lock.
+    pub outbox_writer: Arc<Mutex<()>>,
     pub rate_limits: Arc<RateLimits>,
     pub radar_feeds: Arc<[Box<dyn RadarFeed>]>,
     pub field_cache: FieldCache,
@@ -49,6 +52,7 @@ impl AppState {
             pool,
             clock,
             dispatcher: Arc::default(),
+            outbox_writer: Arc::default(),
             rate_limits: Arc::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

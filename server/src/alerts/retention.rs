@@ -6,7 +6,6 @@ use futures::future::BoxFuture;
 use jiff::SignedDuration;
 
 use super::{lightning_outbox, outbox_lock};
-use crate::database::begin_read_committed;
 use crate::feeds::{delete_feed_data, list_feed_statuses};
 use crate::jobs::{Job, JobError, JobScope};
 use crate::lightning;
@@ -45,8 +44,7 @@ async fn delete_expired_rows(state: &AppState) -> Result<(), JobError> {
     let feed_ids = state.config.list_feed_ids();
     let feed_statuses = list_feed_statuses(&state.pool).await?;
 
-    let mut transaction = begin_read_committed(&state.pool).await?;
-    outbox_lock::acquire_exclusive_lock(&mut transaction).await?;
+    let (mut transaction, _writer_guard) = outbox_lock::begin_exclusive_transaction(state).await?;
     for query in [
         sqlx::query!(
             "DELETE FROM installations WHERE last_seen_at < ?",

@@ -1,7 +1,6 @@
 use sqlx::{MySqlPool, MySqlTransaction};
 
 use super::{LocationId, SubscriptionSettings, alert_outbox, outbox_lock};
-use crate::database::begin_read_committed;
 use crate::feeds::QueryError;
 use crate::hazards::Language;
 use crate::state::AppState;
@@ -74,8 +73,7 @@ async fn begin_subscription_change(
     pool: &MySqlPool,
     installation_id: i64,
 ) -> sqlx::Result<MySqlTransaction<'static>> {
-    let mut transaction = begin_read_committed(pool).await?;
-    outbox_lock::acquire_shared_lock(&mut transaction).await?;
+    let mut transaction = outbox_lock::begin_shared_transaction(pool).await?;
     sqlx::query!(
         "SELECT installation_id FROM installations WHERE installation_id = ? FOR UPDATE",
         installation_id

@@ -7,7 +7,6 @@ use jiff::SignedDuration;
 use super::reader::{LightningReader, StrikeBatch};
 use super::{LightningFeedConfig, RETENTION, store};
 use crate::alerts::{lightning_outbox, outbox_lock};
-use crate::database::begin_read_committed;
 use crate::feeds::{DocumentReference, FeedStatus, find_feed_status, save_feed_status};
 use crate::jobs::{Job, JobError};
 use crate::state::AppState;
@@ -63,24 +62,17 @@ impl LightningJob {
             .items
             .retain(|strike| (now - RETENTION..=now).contains(&strike.time));
 
-        let mut transaction = begin_read_committed(&self.state.pool).await?;
-        if !strikes.items.is_empty() {
-            outbox_lock::acquire_exclusive_lock(&mut transaction).await?;
-            store::insert_strikes(
-                &mut transaction,
-                &feed_id,
-                &strikes.items,
-                &self.state.config.list_feed_ids(),
-            )
+        let (mut transaction, _writer_guard) =
+            outbox_lock::begin_exclusive_transaction(&self.state).await?;
+        store::insert_strikes(
+            &mut transaction,
+            &feed_id,
+            &strikes.items,
+            &self.state.config.list_feed_ids(),
+        )
+        .await?;
+        lightning_outbox::enqueue_nearby_strikes(&mut transaction, &feed_id, strikes.items, now)
             .await?;
-            lightning_outbox::enqueue_nearby_strikes(
-                &mut transaction,
-                &feed_id,
-                strikes.items,
-                now,
-            )
-            .await?;
-        }
         let status = FeedStatus {
             feed_id,
             updated_at: started_at,

@@ -7,7 +7,6 @@ use super::changes::{Changes, Poll};
 use super::message_log::MessageLog;
 use super::reader::{CapReader, Listing};
 use crate::alerts::{alert_outbox, outbox_lock};
-use crate::database::begin_read_committed;
 use crate::feeds::{FeedStatus, save_feed_status};
 use crate::hazards::boundaries::{BoundaryFiles, BoundarySource, NwsZones};
 use crate::hazards::config::CapOptions;
@@ -81,18 +80,16 @@ impl CapJob {
             is_complete: poll.listing.errors.is_empty() && changes.unresolved_ids.is_empty(),
             content_digest: None,
         };
-        let mut transaction = begin_read_committed(&self.state.pool).await?;
-        if !changes.new_hazards.is_empty() || !changes.removed_keys.is_empty() {
-            outbox_lock::acquire_exclusive_lock(&mut transaction).await?;
-            store::delete_hazards(&mut transaction, &changes.removed_keys).await?;
-            store::insert_hazards(&mut transaction, &changes.new_hazards).await?;
-            let records = changes
-                .new_hazards
-                .into_iter()
-                .map(|hazard| hazard.record)
-                .collect();
-            alert_outbox::enqueue_new_alerts(&mut transaction, records).await?;
-        }
+        let (mut transaction, _writer_guard) =
+            outbox_lock::begin_exclusive_transaction(&self.state).await?;
+        store::delete_hazards(&mut transaction, &changes.removed_keys).await?;
+        store::insert_hazards(&mut transaction, &changes.new_hazards).await?;
+        let records = changes
+            .new_hazards
+            .into_iter()
+            .map(|hazard| hazard.record)
+            .collect();
+        alert_outbox::enqueue_new_alerts(&mut transaction, records).await?;
         poll.log.save(&mut transaction, &poll.feed_id).await?;
         save_feed_status(&mut transaction, &status).await?;
         Ok(transaction.commit().await?)

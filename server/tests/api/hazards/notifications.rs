@@ -1,5 +1,11 @@
+use std::time::Duration;
+
+use clearspell_server::hazards::create_hazard_jobs;
+use futures::future::join_all;
 use serde_json::json;
 use sqlx::MySqlPool;
+use sqlx::mysql::MySqlPoolOptions;
+use tokio::time::sleep;
 
 use super::cap_message::{CapMessage, LISBON, PORTO, PORTO_AREA, SINTRA};
 use super::feed_app::{CAP_FEED, FeedApp};
@@ -221,4 +227,31 @@ async fn hazard_is_not_stored_if_its_outbox_rows_cannot_be(pool: MySqlPool) {
     assert_eq!(app.poll_feeds().await, ["hazards/cap"]);
 
     assert_eq!(app.count_rows("hazards").await, 0);
+}
+
+#[sqlx::test]
+async fn feeds_that_wait_for_the_outbox_lock_do_not_exhaust_the_pool(pool: MySqlPool) {
+    let small_pool = MySqlPoolOptions::new()
+        .max_connections(2)
+        .connect_lazy_with((*pool.connect_options()).clone());
+    let feeds = ["first", "second", "third"]
+        .map(|id| CAP_FEED.replace("id = 'cap'", &format!("id = '{id}'")));
+    let app = FeedApp::new(small_pool, &feeds.concat());
+    let mut jobs = create_hazard_jobs(&app.state);
+    let mut lock_holder = pool.begin().await.unwrap();
+    sqlx::raw_sql("SELECT lock_id FROM outbox_lock FOR UPDATE")
+        .execute(&mut *lock_holder)
+        .await
+        .unwrap();
+
+    let (results, coverage) = tokio::join!(join_all(jobs.iter_mut().map(|job| job.run())), async {
+        // Lets the jobs reach the lock.
+        sleep(Duration::from_millis(500)).await;
+        let coverage = app.get_alert_coverage(LISBON).await;
+        lock_holder.commit().await.unwrap();
+        coverage
+    });
+
+    assert_eq!(coverage, "stale");
+    assert!(results.iter().all(Result::is_ok));
 }
