@@ -6,10 +6,9 @@ use bytes::Bytes;
 use tokio::task::spawn_blocking;
 use url::Url;
 
+use super::request_pause::RequestPause;
 use crate::jobs::JobError;
-use crate::sources::{
-    SourceClient, SourceError, SourceLocation, Validators, list_files, read_file,
-};
+use crate::sources::{SourceClient, SourceLocation, Validators, list_files, read_file};
 
 /// A day of global fire detections has about 10 MB.
 pub const MAX_DOCUMENT_BYTES: u64 = 64 * 1024 * 1024;
@@ -55,6 +54,7 @@ pub async fn read_document_file(path: &Path) -> Result<Vec<u8>, JobError> {
 pub struct CachedDownload {
     validators: Validators,
     body: Bytes,
+    pause: RequestPause,
 }
 
 impl CachedDownload {
@@ -62,15 +62,14 @@ impl CachedDownload {
         &mut self,
         client: &SourceClient,
         url: &Url,
-    ) -> Result<Bytes, SourceError> {
+    ) -> Result<Bytes, JobError> {
+        self.pause.ensure_elapsed()?;
         let response = client
             .download_if_modified(url, &self.validators, MAX_DOCUMENT_BYTES)
-            .await?;
+            .await
+            .inspect_err(|error| self.pause.start(error.retry_after()))?;
         if let Some((body, validators)) = response {
-            *self = Self {
-                validators,
-                body: body.into(),
-            };
+            (self.body, self.validators) = (body.into(), validators);
         }
         Ok(self.body.clone())
     }

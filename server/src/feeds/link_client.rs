@@ -9,8 +9,9 @@ use tokio::sync::OnceCell;
 use url::Url;
 
 use super::link_policy::{LinkPolicy, RefusedLink};
+use super::request_pause::RequestPause;
 use crate::jobs::JobError;
-use crate::sources::{DownloadConfig, SourceLocation};
+use crate::sources::{DownloadConfig, SourceLocation, parse_retry_after};
 
 /// The largest known CAP message has 2 MB.
 const MAX_LINK_BYTES: usize = 16 * 1024 * 1024;
@@ -20,6 +21,7 @@ const LINK_TIMEOUT: Duration = Duration::from_secs(15);
 pub struct LinkClient {
     policy: LinkPolicy,
     user_agent: String,
+    pause: RequestPause,
     /// Created on first use, because that reads the system's certificates.
     http_client: OnceCell<reqwest::Client>,
 }
@@ -30,32 +32,27 @@ impl LinkClient {
             SourceLocation::Url(url) => Some(url.clone()),
             SourceLocation::Path(_) => None,
         };
-        let comment = config
-            .contact
-            .as_ref()
-            .map(|contact| format!(" ({contact})"));
         Self {
             policy: LinkPolicy { feed_url },
-            user_agent: format!(
-                "Clearspell/{}{}",
-                env!("CARGO_PKG_VERSION"),
-                comment.unwrap_or_default()
-            ),
+            user_agent: config.format_user_agent(),
+            pause: RequestPause::default(),
             http_client: OnceCell::new(),
         }
     }
 
     pub async fn download_link(&self, url: &Url) -> Result<Vec<u8>, JobError> {
         self.policy.check_url(url)?;
+        self.pause.ensure_elapsed()?;
         let client = self
             .http_client
             .get_or_try_init(async || self.create_builder().build())
             .await?;
-        let response = client
-            .get(url.clone())
-            .send()
-            .await
-            .and_then(reqwest::Response::error_for_status);
+        let response = client.get(url.clone()).send().await.and_then(|response| {
+            let retry_after = parse_retry_after(response.headers());
+            response
+                .error_for_status()
+                .inspect_err(|_| self.pause.start(retry_after))
+        });
         let mut response = response.map_err(reqwest::Error::without_url)?;
         let mut body = Vec::new();
         while let Some(chunk) = response

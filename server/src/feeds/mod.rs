@@ -7,6 +7,7 @@ mod documents;
 mod entries;
 mod link_client;
 mod link_policy;
+mod request_pause;
 mod status;
 pub(crate) mod xml;
 

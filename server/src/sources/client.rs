@@ -42,6 +42,16 @@ impl Default for DownloadConfig {
     }
 }
 
+impl DownloadConfig {
+    pub fn format_user_agent(&self) -> String {
+        let product = concat!("Clearspell/", env!("CARGO_PKG_VERSION"));
+        match &self.contact {
+            Some(contact) => format!("{product} ({contact})"),
+            None => product.to_owned(),
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct ByteRange {
     pub offset: u64,
@@ -85,15 +95,10 @@ pub struct SourceClient {
 
 impl SourceClient {
     pub fn new(config: &DownloadConfig) -> reqwest::Result<Self> {
-        let product = concat!("Clearspell/", env!("CARGO_PKG_VERSION"));
-        let user_agent = match &config.contact {
-            Some(contact) => format!("{product} ({contact})"),
-            None => product.to_owned(),
-        };
         let idle_timeout = Duration::from_millis(config.idle_timeout_ms);
         Ok(Self {
             http_client: reqwest::Client::builder()
-                .user_agent(user_agent)
+                .user_agent(config.format_user_agent())
                 .connect_timeout(idle_timeout)
                 .read_timeout(idle_timeout)
                 .build()?,
@@ -226,7 +231,7 @@ async fn read_body(
 }
 
 /// `Retry-After` holds either seconds or an HTTP date.
-fn parse_retry_after(headers: &HeaderMap) -> Option<Duration> {
+pub fn parse_retry_after(headers: &HeaderMap) -> Option<Duration> {
     let value = headers.get(RETRY_AFTER)?.to_str().ok()?;
     if let Ok(seconds) = value.parse() {
         return Some(Duration::from_secs(seconds));

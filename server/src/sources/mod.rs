@@ -12,7 +12,9 @@ use std::time::Duration;
 use reqwest::StatusCode;
 
 pub use bucket_listing::{BucketListingError, BucketObject, list_bucket_objects};
-pub use client::{ByteRange, DownloadConfig, SourceClient, Validators, redact_url};
+pub use client::{
+    ByteRange, DownloadConfig, SourceClient, Validators, parse_retry_after, redact_url,
+};
 pub use files::{list_files, read_file};
 pub use location::{SourceId, SourceLocation};
 

@@ -156,3 +156,33 @@ async fn local_index_reads_only_files_below_its_directory(pool: MySqlPool) {
 
     assert_eq!(app.list_alert_titles(LISBON).await, ["Warning a"]);
 }
+
+/// The paths that two polls request while `limited_path` answers 429 with a long `Retry-After`.
+async fn list_paths_under_rate_limit(pool: MySqlPool, limited_path: &str) -> Vec<String> {
+    let (mut app, server) = start_feed(pool).await;
+    replace_index(&server, &["b"]).await;
+    Mock::given(path(limited_path))
+        .respond_with(ResponseTemplate::new(429).insert_header("retry-after", "600"))
+        .with_priority(1)
+        .mount(&server)
+        .await;
+    app.poll_feeds().await;
+    app.poll_feeds().await;
+    list_requested_paths(&server).await
+}
+
+#[sqlx::test]
+async fn retry_after_pauses_requests_for_the_index(pool: MySqlPool) {
+    assert_eq!(
+        list_paths_under_rate_limit(pool, "/index").await,
+        ["/index"]
+    );
+}
+
+#[sqlx::test]
+async fn retry_after_pauses_requests_for_links(pool: MySqlPool) {
+    assert_eq!(
+        list_paths_under_rate_limit(pool, "/b").await,
+        ["/index", "/b", "/index"]
+    );
+}
