@@ -2,8 +2,9 @@
 
 mod rings;
 
+use geo::buffer::{BufferStyle, LineJoin};
 use geo::{
-    BooleanOps, BoundingRect, CoordsIter, InteriorPoint, Intersects, LineString, MapCoords,
+    BooleanOps, BoundingRect, Buffer, CoordsIter, InteriorPoint, Intersects, LineString, MapCoords,
     MultiPolygon, Polygon, Rect, Simplify, coord, unary_union,
 };
 use serde::{Deserialize, Serialize};
@@ -15,6 +16,7 @@ use crate::coordinates::{BoundingBox, Position};
 
 /// About 10 cm. Rounding to it removes the noise that boolean operations add.
 const COORDINATE_PRECISION_DEGREES: f64 = 1e-6;
+const CORNER_STEP_RADIANS: f64 = 0.5;
 
 type Coordinates = Vec<Vec<Vec<[f64; 2]>>>;
 
@@ -69,6 +71,18 @@ impl Area {
             return Self(MultiPolygon(polygons));
         }
         Self(unary_union(&polygons))
+    }
+
+    /// Moves the outline outwards by `margin_degrees`, give or take a tenth.
+    pub fn expand(&self, margin_degrees: f64) -> Self {
+        let style =
+            BufferStyle::new(margin_degrees).line_join(LineJoin::Round(CORNER_STEP_RADIANS));
+        // The margin hides finer detail, which would only make the operation slow.
+        let polygons = self
+            .0
+            .simplify(margin_degrees / 10.0)
+            .buffer_with_style(style);
+        Self(rings::split_at_antimeridian(&polygons))
     }
 
     pub fn is_empty(&self) -> bool {

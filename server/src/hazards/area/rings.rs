@@ -61,7 +61,7 @@ fn unwrap_longitudes(vertices: &[Coord]) -> Vec<Coord> {
     vertices
 }
 
-fn split_at_antimeridian(polygons: &MultiPolygon) -> MultiPolygon {
+pub fn split_at_antimeridian(polygons: &MultiPolygon) -> MultiPolygon {
     let world = Rect::new((-180.0, -90.0), (180.0, 90.0)).to_polygon();
     [-360.0, 0.0, 360.0]
         .into_iter()

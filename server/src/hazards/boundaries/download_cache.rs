@@ -47,10 +47,7 @@ impl DownloadCache {
         url: &Url,
         parser: impl BoundaryParser<T>,
     ) -> Result<T, JobError> {
-        let path = self.directory.join(format!(
-            "{:016x}.geojson",
-            compute_digest(url.as_str().as_bytes())
-        ));
+        let path = self.get_cache_path(url);
         let modified_at = tokio::fs::metadata(&path)
             .await
             .and_then(|metadata| metadata.modified());
@@ -72,6 +69,20 @@ impl DownloadCache {
             }
             result => result,
         }
+    }
+
+    /// Reads the cached copy, whatever its age, and makes no request.
+    pub async fn load_cached_copy<T: Send + 'static>(
+        &self,
+        url: &Url,
+        parser: impl BoundaryParser<T>,
+    ) -> Result<T, JobError> {
+        load_file(&self.get_cache_path(url), parser).await
+    }
+
+    fn get_cache_path(&self, url: &Url) -> PathBuf {
+        let digest = compute_digest(url.as_str().as_bytes());
+        self.directory.join(format!("{digest:016x}.geojson"))
     }
 
     async fn download_to_path<T: Send + 'static>(

@@ -18,6 +18,15 @@ use super::Area;
 use crate::coordinates::Position;
 use crate::feeds::ParseError;
 
+/// The app rounds positions to 0.01°, which can move a town on the coast out of its region and into
+/// the sea. The margin is larger than that error.
+const REGION_MARGIN_DEGREES: f64 = 0.01;
+/// The UGC codes of seas and lakes. With a margin, every waterfront would get their warnings.
+const MARINE_ZONE_PREFIXES: [&str; 15] = [
+    "AMZ", "ANZ", "GMZ", "LCZ", "LEZ", "LHZ", "LMZ", "LOZ", "LSZ", "PHZ", "PKZ", "PMZ", "PSZ",
+    "PZZ", "SLZ",
+];
+
 #[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize)]
 pub struct Geocode {
     /// CAP's `valueName`, for example `EMMA_ID`.
@@ -25,6 +34,22 @@ pub struct Geocode {
     pub code: String,
     /// NWS has fire weather zones that share their codes with different forecast zones.
     pub is_fire_weather: bool,
+}
+
+impl Geocode {
+    /// The area in which an alert for this geocode applies.
+    pub fn find_area(&self, boundaries: &Boundaries) -> Option<Area> {
+        let area = boundaries.get(self)?.to_area();
+        let is_marine_zone = self.scheme == "UGC"
+            && MARINE_ZONE_PREFIXES
+                .iter()
+                .any(|prefix| self.code.starts_with(prefix));
+        Some(if is_marine_zone {
+            area
+        } else {
+            area.expand(REGION_MARGIN_DEGREES)
+        })
+    }
 }
 
 pub type Boundaries = HashMap<Geocode, Arc<Boundary>>;
@@ -42,7 +67,7 @@ impl Boundary {
         Ok(Self(polygons.into_iter().map(parse_polygon).try_collect()?))
     }
 
-    pub fn to_area(&self) -> Area {
+    fn to_area(&self) -> Area {
         let polygons = self.0.iter().filter_map(|rings| rings.split_at_checked(1));
         Area::from_union(polygons.map(|(exterior, holes)| Area::from_rings(exterior, holes)))
     }

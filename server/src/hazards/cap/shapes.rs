@@ -44,7 +44,7 @@ impl CapArea {
         let geocodes = self.select_geocodes(boundaries).unwrap_or_default();
         let zones = geocodes
             .into_iter()
-            .filter_map(|geocode| Some(boundaries.get(geocode)?.to_area()));
+            .filter_map(|geocode| geocode.find_area(boundaries));
         Area::from_union(zones.chain([Area::from_rings(&self.rings, &self.holes)]))
     }
 

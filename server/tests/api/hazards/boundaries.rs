@@ -1,6 +1,9 @@
+use std::time::Duration;
+
 use serde_json::{Value, json};
 use sqlx::MySqlPool;
-use wiremock::MockServer;
+use wiremock::matchers::any;
+use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use super::cap_message::{CapMessage, LISBON, PORTO};
 use super::feed_app::{CAP_FEED, FeedApp, list_requested_paths, serve_text};
@@ -177,4 +180,66 @@ async fn malformed_zone_code_is_not_requested(pool: MySqlPool) {
         .await;
 
     assert!(list_requested_paths(&server).await.is_empty());
+}
+
+#[sqlx::test]
+async fn cached_zone_resolves_while_the_requests_for_other_zones_hang(pool: MySqlPool) {
+    let (mut app, server) = start_zone_server(pool).await;
+    app.publish_file(CapMessage::new("a").with_geocodes(&[("UGC", "CAZ001")]))
+        .await;
+    Mock::given(any())
+        .respond_with(ResponseTemplate::new(200).set_delay(Duration::from_mins(1)))
+        .mount(&server)
+        .await;
+    let codes: Vec<String> = (1..1000).map(|number| format!("CAZ{number:03}")).collect();
+    let geocodes: Vec<(&str, &str)> = codes.iter().map(|code| ("UGC", &**code)).collect();
+
+    app.publish_file(CapMessage::new("b").with_geocodes(&geocodes))
+        .await;
+
+    assert_eq!(
+        app.list_alert_titles(LISBON).await,
+        ["Warning a", "Warning b"]
+    );
+}
+
+/// The alerts at `distance_degrees` outside the southern edge of the zone `code`.
+async fn list_titles_near_zone(pool: MySqlPool, code: &str, distance_degrees: f64) -> Vec<String> {
+    let (mut app, server) = start_zone_server(pool).await;
+    serve_text(
+        &server,
+        &format!("/zones/forecast/{code}"),
+        create_feature(LISBON, json!({})),
+    )
+    .await;
+    app.publish_file(CapMessage::new("a").with_geocodes(&[("UGC", code)]))
+        .await;
+    app.list_alert_titles((LISBON.0 - 0.5 - distance_degrees, LISBON.1))
+        .await
+}
+
+#[sqlx::test]
+async fn region_covers_a_position_that_rounding_has_moved_outside_it(pool: MySqlPool) {
+    assert_eq!(
+        list_titles_near_zone(pool, "FLZ173", 0.007).await,
+        ["Warning a"]
+    );
+}
+
+#[sqlx::test]
+async fn region_does_not_cover_a_position_beyond_its_margin(pool: MySqlPool) {
+    assert!(
+        list_titles_near_zone(pool, "FLZ173", 0.012)
+            .await
+            .is_empty()
+    );
+}
+
+#[sqlx::test]
+async fn marine_zone_does_not_cover_the_shore(pool: MySqlPool) {
+    assert!(
+        list_titles_near_zone(pool, "AMZ651", 0.002)
+            .await
+            .is_empty()
+    );
 }
