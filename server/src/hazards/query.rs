@@ -5,6 +5,7 @@ use std::cmp::Reverse;
 use itertools::Itertools;
 use tokio::task::spawn_blocking;
 
+use super::cap::find_successor;
 use super::response_size::limit_response_size;
 use super::store::{self, HazardRow};
 use super::{
@@ -60,11 +61,10 @@ pub async fn find_hazard(
 ) -> sqlx::Result<Option<Hazard>> {
     let feed_ids = state.config.list_feed_ids();
     let rows = store::find_hazard_rows(&state.pool, id, state.clock.now()).await?;
-    let record = rows
-        .into_iter()
-        .find(|row| feed_ids.contains(&row.feed_id))
-        .map(HazardRow::parse)
-        .transpose()?;
+    let record = match rows.into_iter().find(|row| feed_ids.contains(&row.feed_id)) {
+        Some(row) => Some(row.parse()?),
+        None => find_successor(state, id).await?,
+    };
     Ok(record.map(|record| record.details.to_hazard(record.area, language.as_ref())))
 }
 

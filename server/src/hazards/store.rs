@@ -190,3 +190,27 @@ pub(super) async fn find_hazard_rows(
     .fetch_all(pool)
     .await
 }
+
+/// The unexpired hazards of a feed's CAP messages.
+pub(super) async fn list_message_rows(
+    connection: &mut MySqlConnection,
+    feed_id: &str,
+    message_keys: &[i64],
+    now: Timestamp,
+) -> sqlx::Result<Vec<HazardRow>> {
+    sqlx::query_as!(
+        HazardRow,
+        "SELECT hazards.hazard_key, feed_id AS `feed_id: String`, details AS `details: String`,
+                coordinates AS `coordinates?: String`
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (message_key BIGINT PATH '$')) AS requested
+         STRAIGHT_JOIN hazards ON feed_id = ? AND hazards.message_key = requested.message_key
+         LEFT JOIN hazard_areas ON hazard_areas.hazard_key = hazards.hazard_key AND detail_level = ?
+         WHERE expires_at > ?",
+        Json(message_keys),
+        feed_id,
+        DetailLevel::Regional as i8,
+        now.as_millisecond()
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -40,8 +40,8 @@ pub async fn list_hazards(
 
 /// Get one hazard with its full text.
 ///
-/// The status is 404 once the hazard has ended or an update has replaced it, and for satellite fire
-/// detections, which are never summaries.
+/// The id of a replaced alert returns the update that is in force, which has another id. The status
+/// is 404 once the hazard has ended, and for satellite fire detections, which are never summaries.
 #[utoipa::path(get, path = "/hazards/{id}", params(("id" = String, Path), LanguageParameters), responses((status = OK, description = "The hazard", body = Hazard), ErrorResponses))]
 pub async fn get_hazard(
     State(state): State<AppState>,

@@ -137,6 +137,12 @@ impl Poll {
             alert_index,
         } = listed;
         let area = Area::from_union(alert.areas.iter().map(|area| area.to_area(boundaries)));
+        // Beside unresolved geocodes, a point such as an epicentre is not the area of the warning.
+        let point = alert
+            .areas
+            .iter()
+            .find_map(|area| area.point)
+            .filter(|_| unresolved_count == 0);
         let details = HazardDetails {
             id: match alert_index {
                 0 => message.id.clone(),
@@ -147,9 +153,7 @@ impl Poll {
             severity: alert.severity,
             start: alert.start,
             end: alert.end,
-            marker: area
-                .find_marker_position()
-                .or(alert.areas.iter().find_map(|area| area.point))?,
+            marker: area.find_marker_position().or(point)?,
             text: alert.text.clone(),
             translations: alert.translations.clone(),
             identity: Some(self.create_identity(listed)),
@@ -180,10 +184,7 @@ impl Poll {
         self.stored_keys
             .iter()
             .filter(|&(_, &message_key)| {
-                message
-                    .references
-                    .iter()
-                    .any(|reference| Some(reference.key) == message_key)
+                message_key.is_some_and(|key| self.log.is_later_version(message.key, key))
             })
             .map(|(&key, _)| key)
     }

@@ -12,6 +12,7 @@ use sqlx::{MySqlConnection, QueryBuilder};
 use super::message::CapMessage;
 use crate::database::INSERT_BATCH_SIZE;
 use crate::feeds::compute_key;
+use crate::hazards::EventType;
 
 /// A message that follows the end of its predecessor by more than this starts a new event.
 const CONTINUATION_PERIOD: SignedDuration = SignedDuration::from_mins(15);
@@ -25,6 +26,8 @@ struct MessageRecord {
     fingerprint: Option<i64>,
     /// Identifies the first message of each chain that leads to this one.
     chain_ids: Vec<i64>,
+    /// One for each alert of the message.
+    event_types: Vec<EventType>,
     /// `None` for a message that only ends others.
     in_force_until: Option<Timestamp>,
     /// Versions sent up to this time are replaced. Some producers use an identifier again later.
@@ -84,6 +87,34 @@ impl MessageLog {
         &self.records[&message.key].chain_ids
     }
 
+    pub fn get_event_type(&self, message_key: i64, alert_index: usize) -> Option<EventType> {
+        self.records
+            .get(&message_key)?
+            .event_types
+            .get(alert_index)
+            .copied()
+    }
+
+    /// Whether two messages are in one chain, with any number of versions between them.
+    pub fn is_later_version(&self, later_key: i64, earlier_key: i64) -> bool {
+        let [Some(later), Some(earlier)] =
+            [later_key, earlier_key].map(|key| self.records.get(&key))
+        else {
+            return false;
+        };
+        later.sent >= earlier.sent
+            && later
+                .chain_ids
+                .iter()
+                .any(|chain_id| earlier.chain_ids.contains(chain_id))
+    }
+
+    pub fn list_later_versions(&self, message_key: i64) -> Vec<i64> {
+        let keys = self.records.keys().copied();
+        keys.filter(|&key| self.is_later_version(key, message_key))
+            .collect()
+    }
+
     fn create_record(&self, message: &CapMessage, now: Timestamp) -> MessageRecord {
         let fingerprint = Some(message.compute_fingerprint());
         let reissued_records = self
@@ -109,6 +140,11 @@ impl MessageLog {
             sent: Some(message.sent),
             fingerprint,
             chain_ids,
+            event_types: message
+                .alerts
+                .iter()
+                .map(|alert| alert.event_type)
+                .collect(),
             in_force_until: message.expires_at(),
             superseded_at: self
                 .records

@@ -11,9 +11,11 @@ mod message;
 mod message_log;
 mod reader;
 mod shapes;
+mod successors;
 mod translations;
 
 pub(super) use job::CapJob;
+pub(super) use successors::find_successor;
 
 use self::index::IndexEntry;
 use self::message::CapMessage;
