@@ -11,6 +11,7 @@ mod lightning;
 mod lightning_notifications;
 mod notification_stream;
 mod notifications;
+mod open_data;
 mod queries;
 mod restart;
 mod subscriptions;
