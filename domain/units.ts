@@ -106,3 +106,6 @@ export const formatDifference = (storedDifference: number, quantity: Quantity, u
   const unit = getDisplayUnit(quantity, units);
   return Math.abs(storedDifference * unit.scale).toFixed(decimalCount ?? unit.decimalCount) + unit.suffix;
 };
+
+/** A distance in whole kilometres or miles: "8 km". */
+export const formatDistanceKm = (distanceKm: number, units: Units): string => formatQuantity(distanceKm * 1000, 'distance', units, 0);

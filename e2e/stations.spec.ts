@@ -17,11 +17,11 @@ test('a cloud station is tested, saved and still live after a reload', async ({p
   await page.getByRole('button', {name: 'Test', exact: true}).click();
   await expect(page.getByText('Connected. Your station reads')).toBeVisible();
   await page.getByRole('button', {name: 'Save'}).click();
-  await expect(page.getByRole('button', {name: /My station.*Live/})).toBeVisible();
+  await page.getByRole('button', {name: /My station.*Live/}).click();
+  await expect(page.getByLabel(/^Station temperature chart\. Observed: lowest .* Forecast: /)).toBeVisible();
 
   await page.reload();
   await openStationList();
-  await page.getByRole('button', {name: /My station.*Live/}).click();
 
-  await expect(page.getByLabel(/^Station temperature chart\. Observed: lowest .* Forecast: /)).toBeVisible();
+  await expect(page.getByRole('button', {name: /My station.*Live/})).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
-import {Instant, MINUTE_MS} from 'domain/time/instant';
+import {floorToMinute, Instant} from 'domain/time/instant';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useNow} from 'hooks/useNow';
 
@@ -22,7 +22,7 @@ export const usePeriodicRefresh = (
 
   const refetchIfDue = useEffectEvent(() => {
     // `now` is a whole minute. The absolute value covers a clock that was set back.
-    const isExpired = fetchedAt !== undefined && Math.abs(now - Math.floor(fetchedAt / MINUTE_MS) * MINUTE_MS) >= intervalMs;
+    const isExpired = fetchedAt !== undefined && Math.abs(now - floorToMinute(fetchedAt)) >= intervalMs;
     if (isExpired || error !== undefined) {
       refetch();
     }

@@ -27,6 +27,15 @@ describe('the transport', () => {
     await expect(client.read(createConnection('network'), NOW)).rejects.toMatchObject({failure});
   });
 
+  it('asks caches not to store the request', async () => {
+    const handleRequest = jest.fn((_, response) => sendJson(response, 200, {observations: []}));
+    const {client} = await createLoopbackStationClient(handleRequest);
+
+    await client.readHistory(createConnection('network'), LAST_DAY);
+
+    expect(handleRequest.mock.calls[0][0].headers['cache-control']).toBe('no-store');
+  });
+
   it('reports a dropped connection as "unreachable"', async () => {
     const {client} = await createLoopbackStationClient(request => request.destroy());
 

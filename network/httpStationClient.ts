@@ -7,12 +7,15 @@ import {StationClient} from 'services/StationClient';
 
 const FAILURES_BY_STATUS: Record<number, StationFailure> = {401: 'unauthorised', 403: 'unauthorised', 429: 'unreachable'};
 
+// An HTTP cache would write the URL, and with it the keys, to disk.
+const HEADERS = {'Cache-Control': 'no-store'};
+
 const createGetJson =
   (httpClient: AxiosInstance, station: StationConnection): GetJson =>
   async (path, params, responseSchema) => {
     const {getOrigin, timeoutMs} = STATION_KIND_DEFINITIONS[station.kind];
     const {status, data} = await httpClient
-      .get<unknown>(path, {baseURL: getOrigin(station), params, timeout: timeoutMs, validateStatus: () => true})
+      .get<unknown>(path, {baseURL: getOrigin(station), params, headers: HEADERS, timeout: timeoutMs, validateStatus: () => true})
       .catch((error: unknown) => {
         // The error refers to the URL, which contains the keys, so only its code is kept.
         throw new StationError('unreachable', `Request to ${path} failed with code ${isAxiosError(error) ? error.code : 'unknown'}`);

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 
 import {saveAlertSubscription} from 'database/alertSubscriptionRepository';
 import {listLocations} from 'database/locationRepository';
@@ -96,4 +97,27 @@ it('opens from the notification of a strike', async () => {
   await waitUntilSettled();
 
   expect(screen.getByText('Alert within 15 km')).toBeVisible();
+});
+
+it('opens from the dashboard card', async () => {
+  await restartApp(await openStation());
+  for (const name of [/^Edit/, 'Add a card', /Weather station/, 'Save']) {
+    await pressButton(name);
+  }
+
+  await pressButton(/Temperature 18\.0°/);
+
+  expect(screen.getByText('3.0° warmer than forecast')).toBeVisible();
+});
+
+it('is not polled by the timer while the app is in the background', async () => {
+  const services = await openStation();
+  const read = jest.spyOn(services.stationClient, 'read');
+  const {currentState} = AppState;
+
+  AppState.currentState = 'background';
+  await advanceClock(services, POLL_INTERVAL_MS);
+  AppState.currentState = currentState;
+
+  expect(read).not.toHaveBeenCalled();
 });

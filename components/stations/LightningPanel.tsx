@@ -13,7 +13,7 @@ import {findActiveStrikeKm} from 'domain/stations/strikes';
 import {Instant} from 'domain/time/instant';
 import {getLocalDate} from 'domain/time/localDate';
 import {formatDayAndMonth} from 'domain/time/timeFormatter';
-import {formatQuantity} from 'domain/units';
+import {formatDistanceKm} from 'domain/units';
 import {useNow} from 'hooks/useNow';
 import {useStationTimezone} from 'hooks/useStations';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
@@ -51,7 +51,7 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
       <Text variant="footnote" color="textSecondary">
         {alertKm === null
           ? 'To be notified, turn on lightning alerts for the place that this station is linked to.'
-          : `Alert within ${formatQuantity(alertKm * 1000, 'distance', units, 0)}`}
+          : `Alert within ${formatDistanceKm(alertKm, units)}`}
       </Text>
     </Panel>
   );

@@ -37,13 +37,13 @@ export const StationChart: FC<StationChartProps> = ({overview, forecast}) => {
   const location = useMemo(() => overview.location ?? {timezone}, [overview.location, timezone]);
   const {start, end} = getStationChartRange(now);
   const range = useMemo(() => ({start, end}), [start, end]);
+  const observation = overview.pollState.reading?.observation;
   const observedSeries = useObservedSeries(overview.station.id, variable);
   const series = useMemo(
-    () => compact([observedSeries, forecast && createComparedForecastSeries(variable, forecast)]),
-    [observedSeries, forecast, variable],
+    () => compact([observedSeries, forecast && createComparedForecastSeries(variable, forecast, observation)]),
+    [observedSeries, forecast, variable, observation],
   );
 
-  const observation = overview.pollState.reading?.observation;
   const isComparable = forecast && observation && !isObservationOutdated(observation, now);
   const deviationText = isComparable ? describeForecastDeviation(variable, observation, forecast, units) : null;
   return (

@@ -4,7 +4,7 @@ import {DimensionValue} from 'react-native';
 import {Icon} from 'components/core/Icon';
 import {Column, Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
-import {formatQuantity} from 'domain/units';
+import {formatDistanceKm} from 'domain/units';
 import {useUnits} from 'hooks/useUnits';
 
 const SENSOR_RANGE_KM = 40;
@@ -45,7 +45,7 @@ export const StrikeDistanceBar: FC<StrikeDistanceBarProps> = ({strikeKm, alertKm
       <Row justify="space-between">
         {[0, SENSOR_RANGE_KM].map(distanceKm => (
           <Text key={distanceKm} variant="footnote" color="textSecondary">
-            {formatQuantity(distanceKm * 1000, 'distance', units, 0)}
+            {formatDistanceKm(distanceKm, units)}
           </Text>
         ))}
       </Row>

@@ -2,7 +2,7 @@ import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 
 import {jsonColumnSchema, parseValidRows} from 'database/rows';
-import {listSampleSelections} from 'dev/environment/serviceSwitches';
+import {getSelectedOption, listSampleSelections, STATION_SWITCH} from 'dev/environment/serviceSwitches';
 import {clearWeatherCache} from 'dev/environment/weatherCache';
 import {Database} from 'services/Database';
 import {createEmitter} from 'utils/emitter';
@@ -31,7 +31,11 @@ export interface DevStore {
 export const isSampleWeather = ({serverKind, selections}: DevState): boolean =>
   serverKind === 'sample' || listSampleSelections(selections).length > 0;
 
-const listWeatherSources = ({serverKind, selections}: DevState): string[] => [serverKind, ...listSampleSelections(selections)];
+const listWeatherSources = ({serverKind, selections}: DevState): string[] => [
+  serverKind,
+  getSelectedOption(STATION_SWITCH, selections).label,
+  ...listSampleSelections(selections),
+];
 
 const readState = async (database: Database): Promise<DevState> => {
   await database.executeScript('CREATE TABLE IF NOT EXISTS devState (id INTEGER PRIMARY KEY, state TEXT NOT NULL) STRICT');

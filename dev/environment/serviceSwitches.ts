@@ -52,6 +52,17 @@ const createFakeStationOption = (label: string, createScenario: (now: Instant) =
   createOverrides: ({clock, connectivity}) => ({stationClient: createFakeStationClient(connectivity, createScenario(clock.getTime()))}),
 });
 
+export const STATION_SWITCH: ServiceSwitch = {
+  label: 'Stations',
+  options: [
+    createFakeStationOption('Fake', () => ({})),
+    createFakeStationOption('Fake, lightning', now => ({lightning: {count: 12, km: 8, lastStrike: now - 2 * MINUTE_MS}})),
+    createFakeStationOption('Fake, unauthorised', () => ({failure: 'unauthorised'})),
+    createFakeStationOption('Fake, no data', () => ({failure: 'no data'})),
+    {label: 'Real'},
+  ],
+};
+
 /** Each entry is one group of options in the developer menu. */
 export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
@@ -71,16 +82,7 @@ export const SERVICE_SWITCHES: ServiceSwitch[] = [
     label: 'Search',
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
   },
-  {
-    label: 'Stations',
-    options: [
-      createFakeStationOption('Fake', () => ({})),
-      createFakeStationOption('Fake, lightning', now => ({lightning: {count: 12, km: 8, lastStrike: now - 2 * MINUTE_MS}})),
-      createFakeStationOption('Fake, unauthorised', () => ({failure: 'unauthorised'})),
-      createFakeStationOption('Fake, no data', () => ({failure: 'no data'})),
-      {label: 'Real'},
-    ],
-  },
+  STATION_SWITCH,
   {label: 'Analytics', options: [{label: 'Console', createOverrides: () => ({analytics: consoleAnalytics})}, {label: 'Server'}]},
 ];
 

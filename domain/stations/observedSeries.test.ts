@@ -1,5 +1,6 @@
 import {createForecast} from 'dev/fakes/forecastFactory';
-import {createObservedSeries, describeForecastDeviation} from 'domain/stations/observedSeries';
+import {findPointAt} from 'domain/charts/chartSeries';
+import {createComparedForecastSeries, createObservedSeries, describeForecastDeviation} from 'domain/stations/observedSeries';
 import {METRIC_UNITS} from 'domain/units';
 import {createTestReading} from 'tests/support/stations';
 
@@ -14,6 +15,12 @@ it('compares a reading with the forecast between two hours', () => {
   const forecast = createForecast({now: NOW, scenario: ({time}) => ({temp: time < NOW ? 15 : 17})});
 
   expect(describeForecastDeviation('temperature', observation, forecast, METRIC_UNITS)).toBe('2.0° warmer than forecast');
+});
+
+it('gives the chart the forecast for the time of the reading', () => {
+  const forecast = createForecast({now: NOW, scenario: ({time}) => ({temp: time < NOW ? 15 : 17})});
+
+  expect(findPointAt(createComparedForecastSeries('temperature', forecast, observation).points, NOW).value).toBe(16);
 });
 
 it.each([

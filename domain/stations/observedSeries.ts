@@ -1,9 +1,11 @@
+import {sortBy, unionBy} from 'es-toolkit';
+
 import {ChartSeries} from 'domain/charts/chartSeries';
 import {createForecastSeries} from 'domain/details/detailSeries';
 import {DetailVariable} from 'domain/detailVariable';
 import {findHourAt, Forecast, ForecastHour} from 'domain/forecast';
 import {Observation} from 'domain/stations/observation';
-import {DAY_MS, HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instant';
+import {DAY_MS, floorToMinute, HOUR_MS, Instant, TimeRange} from 'domain/time/instant';
 import {formatDifference, Quantity, Units} from 'domain/units';
 
 const FUTURE_HOUR_COUNT = 3;
@@ -49,14 +51,9 @@ export const createObservedSeries = (variable: ObservedVariable, observations: O
   const {quantity, observationField} = OBSERVED_VARIABLES[variable];
   // The chart's "now" is the start of the minute, and the newest point must not come after it.
   const points = observations
-    .map(observation => ({time: Math.floor(observation.time / MINUTE_MS) * MINUTE_MS, value: observation[observationField]}))
+    .map(observation => ({time: floorToMinute(observation.time), value: observation[observationField]}))
     .filter(({value}) => value !== null);
   return points.length === 0 ? undefined : {label: 'Observed', quantity, appearance: 'observed', points};
-};
-
-export const createComparedForecastSeries = (variable: ObservedVariable, forecast: Forecast): ChartSeries => {
-  const {quantity, forecastField} = OBSERVED_VARIABLES[variable];
-  return createForecastSeries({label: 'Forecast', field: forecastField, quantity, appearance: 'solid'}, forecast);
 };
 
 const interpolateForecast = (forecast: Forecast, field: keyof ForecastHour, time: Instant): number | null => {
@@ -67,6 +64,22 @@ const interpolateForecast = (forecast: Forecast, field: keyof ForecastHour, time
     return null;
   }
   return startValue + ((endValue - startValue) * (time - hour.time)) / HOUR_MS;
+};
+
+/** Has a point at the time of `observation`, so that the chart's readout agrees with `describeForecastDeviation`. */
+export const createComparedForecastSeries = (
+  variable: ObservedVariable,
+  forecast: Forecast,
+  observation: Observation | undefined,
+): ChartSeries => {
+  const {quantity, forecastField, comparison} = OBSERVED_VARIABLES[variable];
+  const series = createForecastSeries({label: 'Forecast', field: forecastField, quantity, appearance: 'solid'}, forecast);
+  if (comparison === undefined || observation === undefined) {
+    return series;
+  }
+  const point = {time: floorToMinute(observation.time), value: interpolateForecast(forecast, forecastField, observation.time)};
+  const points = unionBy(series.points, [point], ({time}) => time);
+  return {...series, points: sortBy(points, ['time'])};
 };
 
 /** "1.7° warmer than forecast". Null if the two cannot be compared. */

@@ -3,7 +3,7 @@ import {sortBy} from 'es-toolkit';
 import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {PollState, StationOverview} from 'domain/stations/pollState';
 import {STATION_KINDS} from 'domain/stations/station';
-import {DAY_MS, HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instant';
+import {DAY_MS, floorToMinute, HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instant';
 
 /** For each kind. A poll sends at most three requests, and both cloud services throttle at about 30 a minute. */
 const MAX_POLLS_PER_MINUTE = 8;
@@ -13,8 +13,6 @@ const MIN_GAP_MS = 30 * MINUTE_MS;
 
 /** The absolute value covers a clock that was set back. */
 const getElapsedMs = (time: Instant | null, now: Instant): number => (time === null ? Infinity : Math.abs(now - time));
-
-const floorToMinute = (time: Instant): Instant => Math.floor(time / MINUTE_MS) * MINUTE_MS;
 
 /** Compares whole minutes, so that the jitter of a timer that fires once a minute skips no poll. */
 export const listDueStations = (overviews: StationOverview[], now: Instant): StationOverview[] =>

@@ -1,4 +1,3 @@
-import {listAlertSubscriptions} from 'database/alertSubscriptionRepository';
 import {listProviderAccuracies} from 'database/dayAheadForecastRepository';
 import {listObservationsSince} from 'database/observationRepository';
 import {getPollStatesByStationId, savePollState} from 'database/pollStateRepository';
@@ -13,6 +12,7 @@ import {DAY_MS} from 'domain/time/instant';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
 import {deleteUnusedStationKeys} from 'store/stations/stationKeys';
 import {listStationOverviews} from 'store/stations/stationOverviews';
+import {readLightningKm} from 'store/stations/strikeNotification';
 
 interface StationUpdate {
   station: Station;
@@ -26,9 +26,7 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
       providesTags: ['Location', 'Station'],
     }),
     getLightningKm: build.query<number | null, string>({
-      queryFn: createQueryFn(
-        async ({database}, id) => (await listAlertSubscriptions(database)).find(({locationId}) => locationId === id)?.lightningKm ?? null,
-      ),
+      queryFn: createQueryFn(({database}, locationId) => readLightningKm(database, locationId)),
     }),
     /** The observations that a chart can show. */
     listObservations: build.query<Observation[], string>({

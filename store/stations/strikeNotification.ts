@@ -3,10 +3,15 @@ import {StationOverview} from 'domain/stations/pollState';
 import {StationReading} from 'domain/stations/reading';
 import {findNewStrike} from 'domain/stations/strikes';
 import {createTimeFormatter} from 'domain/time/timeFormatter';
-import {formatQuantity} from 'domain/units';
+import {formatDistanceKm} from 'domain/units';
 import {Services} from 'services';
+import {SqlExecutor} from 'services/Database';
 import {readLocationUnits} from 'store/locationUnits';
 import {showLightningNotification} from 'store/notifications';
+
+/** Null while the location's lightning alerts are off. */
+export const readLightningKm = async (executor: SqlExecutor, locationId: string): Promise<number | null> =>
+  (await listAlertSubscriptions(executor)).find(subscription => subscription.locationId === locationId)?.lightningKm ?? null;
 
 /** Notifies if `reading` adds a strike to `pollState` that is within the linked location's lightning distance. */
 export const notifyOfNewStrike = async (
@@ -19,12 +24,12 @@ export const notifyOfNewStrike = async (
   if (strike === null || location === null) {
     return;
   }
-  const {lightningKm = null} = (await listAlertSubscriptions(database)).find(({locationId}) => locationId === location.id) ?? {};
+  const lightningKm = await readLightningKm(database, location.id);
   if (lightningKm === null || Math.round(strike.distanceKm) > lightningKm) {
     return;
   }
   const units = await readLocationUnits(services, location.id);
-  const distanceText = formatQuantity(strike.distanceKm * 1000, 'distance', units, 0);
+  const distanceText = formatDistanceKm(strike.distanceKm, await readLocationUnits(services, location.id));
   const timeText = createTimeFormatter(location.timezone, regionSettings.uses24HourClock).formatTime(strike.time);
   await showLightningNotification(
     services,
