@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {listActivities, saveActivity} from 'database/activityRepository';
 import {listAlertSubscriptions, saveAlertSubscription} from 'database/alertSubscriptionRepository';
 import {insertCards, listAllCards} from 'database/cardRepository';
@@ -66,4 +68,10 @@ export const replaceUserData = async (transaction: SqlExecutor, userData: UserDa
     await transaction.runStatement(`DELETE FROM ${tableName}`);
     await insertRows(transaction, userData[name]);
   }
+};
+
+export const countUserData = async (executor: SqlExecutor): Promise<Partial<Record<keyof UserData, number>>> => {
+  const columns = TABLE_ENTRIES.map(([name, {tableName}]) => `(SELECT count(*) FROM ${tableName}) AS ${name}`);
+  const [row] = await executor.queryRows(`SELECT ${columns.join(', ')}`);
+  return z.record(z.string(), z.int()).parse(row);
 };

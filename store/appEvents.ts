@@ -13,3 +13,5 @@ export const reportCardRenderFailure = createAction('app/cardRenderFailed');
 
 /** `importBackup` dispatches it after it has replaced the user's data. */
 export const reportBackupImported = createAction('backup/imported');
+
+export const reportBackupImportFailure = createAction('backup/importFailed');

@@ -49,7 +49,7 @@ const updateCurrentLocation = async (services: Services): Promise<boolean> => {
   return true;
 };
 
-const currentLocationApi = api.injectEndpoints({
+export const currentLocationApi = api.injectEndpoints({
   endpoints: build => ({
     /** Requests the permission, then saves and selects the current location. */
     addCurrentLocation: build.mutation<null, void>({

@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ACTIVITY_ICONS} from 'components/activities/activityIcons';
+import {RestoreButton} from 'components/backup/RestoreButton';
 import {Button} from 'components/content/Button';
 import {Screen} from 'components/content/Screen';
 import {Icon} from 'components/core/Icon';
@@ -60,6 +61,7 @@ export const FirstRunScreen: FC<RootScreenProps<'firstRun'>> = ({navigation}) =>
           <ActivityOverview />
           <Button icon="near-me" label="Use my location" isBusy={isLoading} onPress={handleUseLocation} />
           <Button variant="secondary" icon="magnify" label="Search for a place" onPress={handleSearch} />
+<RestoreButton variant="text" />
           <Text variant="caption" color="textSecondary" align="center" style={{marginTop: 4}}>
             {'Your location is used to get local weather. No account needed.\nForecasts are a planning aid, not safety advice.'}
           </Text>

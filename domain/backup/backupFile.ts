@@ -22,9 +22,10 @@ export const encodeBackupFile = (backup: Backup): Uint8Array<ArrayBuffer> => {
 
 /** Returns the file's JSON object, or throws a `BackupError`. The errors of `JSON.parse` are dropped because they quote the content. */
 export const decodeBackupFile = (bytes: Uint8Array): Record<string, unknown> => {
-  const [, text] = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes).trim());
+  // With `stream`, a file that ends inside a character counts as truncated rather than as another encoding.
+  const [, text] = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes, {stream: true}).trim());
   if (text === null) {
-    throw new BackupError("This file isn't UTF-8 text. If it is a backup that you edited, save it again as UTF-8.");
+    throw new BackupError("This file isn't UTF-8 text. Choose a Clearspell backup or, if you edited this one, save it again as UTF-8.");
   }
   if (text === '') {
     throw new BackupError('This file is empty. If it is in cloud storage, download it first.');

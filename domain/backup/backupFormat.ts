@@ -14,9 +14,11 @@ import {stationKeysSchema, stationSchema} from 'domain/stations/station';
 export const BACKUP_VERSION = 1;
 
 /** The Base64 form of the bytes with which every JPEG starts. */
-const JPEG_BASE64_PREFIX = '/9j/';
+export const JPEG_BASE64_PREFIX = '/9j/';
 
-export interface SectionDefinition<Entry> {
+interface SectionDefinition<Entry> {
+  /** The section's row in the preview, if it has one. */
+  label?: string;
   schema: z.ZodType<Entry>;
   /** Each group of fields identifies an entry. References from other sections hold the value of the first group. */
   uniqueKeys: [(keyof Entry)[], ...(keyof Entry)[][]];
@@ -32,46 +34,46 @@ const defineSection = <Entry>(definition: SectionDefinition<Entry>): SectionDefi
 
 /** The arrays of a backup file. docs/backup-format.md explains how to add one. */
 export const BACKUP_SECTIONS = {
-  locations: defineSection({schema: locationSchema, uniqueKeys: [['id']], references: {stationId: 'stations'}, isRequired: true}),
+  locations: defineSection({label: 'Places', schema: locationSchema, uniqueKeys: [['id']], references: {stationId: 'stations'}, isRequired: true}),
   dashboards: defineSection({
     schema: dashboardSchema,
     uniqueKeys: [['id'], ['locationId']],
     references: {locationId: 'locations', photoUri: 'photos'},
     isRequired: true,
   }),
-  cards: defineSection({
+  cards: defineSection({label: 'Dashboard cards', 
     schema: cardSchema,
     uniqueKeys: [['id']],
     references: {dashboardId: 'dashboards'},
     isRequired: true,
     isExtensible: true,
   }),
-  activities: defineSection({schema: activitySchema, uniqueKeys: [['id']], isExtensible: true}),
-  windowSubscriptions: defineSection({
+  activities: defineSection({label: 'Changed activities', schema: activitySchema, uniqueKeys: [['id']], isExtensible: true}),
+  windowSubscriptions: defineSection({label: 'Followed windows', 
     schema: windowSubscriptionSchema,
     uniqueKeys: [['id']],
     references: {locationId: 'locations'},
     isExtensible: true,
   }),
-  alertSubscriptions: defineSection({
+  alertSubscriptions: defineSection({label: 'Alert settings', 
     schema: alertSubscriptionSchema.omit({pushToken: true}),
     uniqueKeys: [['locationId']],
     references: {locationId: 'locations'},
   }),
   // The import assigns each `secretRef`, so a file cannot address secure storage.
-  stations: defineSection({schema: stationSchema.omit({secretRef: true}), uniqueKeys: [['id']]}),
+  stations: defineSection({label: 'Stations', schema: stationSchema.omit({secretRef: true}), uniqueKeys: [['id']]}),
   stationKeys: defineSection({
     schema: stationKeysSchema.extend({stationId: z.uuid()}),
     uniqueKeys: [['stationId']],
     references: {stationId: 'stations'},
   }),
-  observations: defineSection({schema: observationSchema, uniqueKeys: [['stationId', 'time']], references: {stationId: 'stations'}}),
+  observations: defineSection({label: 'Station readings', schema: observationSchema, uniqueKeys: [['stationId', 'time']], references: {stationId: 'stations'}}),
   dayAheadForecasts: defineSection({
     schema: dayAheadForecastSchema,
     uniqueKeys: [['locationId', 'provider', 'time']],
     references: {locationId: 'locations'},
   }),
-  photos: defineSection({
+  photos: defineSection({label: 'Photos', 
     schema: z.object({fileName: photoFileNameSchema, jpegBase64: z.base64().startsWith(JPEG_BASE64_PREFIX)}),
     uniqueKeys: [['fileName']],
   }),

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 
 import {BackupError, createMalformedBackupError} from 'domain/backup/BackupError';
@@ -6,7 +7,7 @@ import {validateIntegrity} from 'domain/backup/backupIntegrity';
 import {Settings, settingsSchema} from 'domain/settings';
 
 /** The position of a value in the file, such as `['cards', 3]`. */
-export type JsonPath = [string, ...PropertyKey[]];
+type JsonPath = [string, ...PropertyKey[]];
 
 export interface ParsedBackup {
   backup: Backup;
@@ -84,6 +85,6 @@ export const parseBackup = (json: Record<string, unknown>): ParsedBackup => {
     ...(Object.fromEntries(SECTION_NAMES.map(name => [name, parseSection(name, json[name], skippedPaths)])) as BackupSections),
   };
   validateIntegrity(backup);
-  const unknownSectionPaths = Object.keys(json).flatMap((name): JsonPath[] => (name in backup ? [] : [[name]]));
-  return {backup, skippedPaths: [...skippedPaths, ...unknownSectionPaths]};
+  const unknownSectionNames = Object.keys(json).filter(name => !(name in backup) && !isEqual(json[name], []));
+  return {backup, skippedPaths: [...skippedPaths, ...unknownSectionNames.map((name): JsonPath => [name])]};
 };

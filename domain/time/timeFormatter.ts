@@ -14,6 +14,9 @@ export const formatLongWeekday = (date: LocalDate): string => format(parseISO(da
 /** "12 Apr" */
 export const formatDayAndMonth = (date: LocalDate): string => format(parseISO(date), 'd MMM');
 
+/** "12 Apr 2026" */
+export const formatFullDate = (date: LocalDate): string => format(parseISO(date), 'd MMM yyyy');
+
 /** "Yesterday", "Today", "Tomorrow", "Wed" for the rest of the coming week, otherwise "Wed 21 Apr". */
 export const formatRelativeDay = (date: LocalDate, today: LocalDate): string => {
   const namesByDate = {[addDays(today, -1)]: 'Yesterday', [today]: 'Today', [addDays(today, 1)]: 'Tomorrow'};

@@ -2,7 +2,7 @@ import {compact, flatMapAsync, omit, uniq} from 'es-toolkit';
 
 import {getSettings} from 'database/settingsRepository';
 import {readUserData} from 'database/userDataRepository';
-import {Backup, BACKUP_VERSION} from 'domain/backup/backupFormat';
+import {Backup, BACKUP_VERSION, JPEG_BASE64_PREFIX} from 'domain/backup/backupFormat';
 import {Dashboard} from 'domain/dashboard';
 import {Station} from 'domain/stations/station';
 import {Services} from 'services';
@@ -15,7 +15,7 @@ export interface BackupOptions {
 const readPhotos = ({photoStorage}: Services, dashboards: Dashboard[]): Promise<Backup['photos']> =>
   flatMapAsync(uniq(compact(dashboards.map(({photoUri}) => photoUri))), async fileName => {
     const jpegBase64 = await photoStorage.readPhoto(fileName);
-    return jpegBase64 ? [{fileName, jpegBase64}] : [];
+    return jpegBase64?.startsWith(JPEG_BASE64_PREFIX) ? [{fileName, jpegBase64}] : [];
   });
 
 const readAllStationKeys = ({secureStorage}: Services, stations: Station[]): Promise<Backup['stationKeys']> =>
@@ -35,7 +35,7 @@ export const createBackup = async (services: Services, {includesStationKeys}: Ba
     version: BACKUP_VERSION,
     exportedAt: new Date(services.clock.getTime()).toISOString(),
     ...data,
-    // A reference to a missing photo would make the import reject the file.
+    // A reference to a missing or corrupt photo would make the import reject the file.
     dashboards: data.dashboards.map(dashboard => (fileNames.has(dashboard.photoUri) ? dashboard : {...dashboard, photoUri: null})),
     alertSubscriptions: data.alertSubscriptions.map(subscription => omit(subscription, ['pushToken'])),
     stations: data.stations.map(station => omit(station, ['secretRef'])),

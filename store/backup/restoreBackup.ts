@@ -22,7 +22,11 @@ const stagePhotos = async ({createUuid, photoStorage}: Services, {dashboards, ph
   return dashboards.map(dashboard => ({...dashboard, photoUri: stagedFileNames.get(dashboard.photoUri) ?? null}));
 };
 
-/** Writes the keys under new references. Returns the stations that refer to them, or to this phone's keys if the backup has none. */
+/** The same station on this phone, whose keys stay in use when the backup has none. */
+export const findSavedStation = (savedStations: Station[], {id, kind}: Pick<Station, 'id' | 'kind'>): Station | undefined =>
+  savedStations.find(station => station.id === id && station.kind === kind);
+
+/** Writes the keys under new references. Returns the stations that refer to them. */
 const stageStationKeys = async ({createUuid, database, secureStorage}: Services, backup: Backup): Promise<Station[]> => {
   const savedStations = await listStations(database);
   await scheduleSecretCleanup(
@@ -32,7 +36,7 @@ const stageStationKeys = async ({createUuid, database, secureStorage}: Services,
   const stations: Station[] = [];
   for (const station of backup.stations) {
     const keys = backup.stationKeys.find(({stationId}) => stationId === station.id);
-    const savedStation = savedStations.find(({id, kind}) => id === station.id && kind === station.kind);
+    const savedStation = findSavedStation(savedStations, station);
     const secretRef = savedStation && !keys ? savedStation.secretRef : createUuid();
     if (keys) {
       await scheduleSecretCleanup(database, [secretRef]);

@@ -1,0 +1,60 @@
+import {readFileSync} from 'node:fs';
+
+import {completeFirstRun} from 'e2e/support/actions';
+import {expect, test} from 'e2e/support/test';
+
+const FIXTURE_PATH = 'tests/fixtures/backup-version-1.json';
+
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+
+const openBackupScreen = async page => {
+  await page.getByLabel('More', {exact: true}).click();
+  await page.getByRole('button', {name: /^Backup/}).click();
+};
+
+const pickBackup = async (page, file) => {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Restore a backup').click();
+  await (await fileChooser).setFiles(file);
+};
+
+const replaceData = async (page, file) => {
+  await pickBackup(page, file);
+  await getButton(page, 'Replace my data').click();
+  await getButton(page, 'Export a backup').waitFor({state: 'detached'});
+};
+
+test('an exported file brings its place back, also on the next launch', async ({page}) => {
+  await completeFirstRun(page);
+  await openBackupScreen(page);
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, 'Export a backup').click();
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toMatch(/^clearspell-backup-\d{4}-\d\d-\d\d\.json$/);
+  await replaceData(page, FIXTURE_PATH);
+  await expect(page.getByRole('heading', {name: 'Tromsø'})).toBeVisible();
+
+  await openBackupScreen(page);
+  await replaceData(page, await download.path());
+  await page.reload();
+
+  await expect(page.getByRole('heading', {name: 'Lisbon'})).toBeVisible();
+});
+
+test('a new phone restores a dashboard with its photo from First run', async ({page}) => {
+  await page.goto('/');
+
+  await pickBackup(page, FIXTURE_PATH);
+  await getButton(page, 'Restore').click();
+
+  await expect(page.getByRole('heading', {name: 'Tromsø'})).toBeVisible();
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toBeVisible();
+});
+
+test('a truncated file is refused with its cause', async ({page}) => {
+  await page.goto('/');
+
+  await pickBackup(page, {name: 'backup.txt', mimeType: 'text/plain', buffer: readFileSync(FIXTURE_PATH).subarray(0, 1000)});
+
+  await expect(page.getByRole('alert')).toContainText('This file is cut short.');
+});
