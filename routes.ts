@@ -34,6 +34,7 @@ export type RootRoutes = {
   station: {stationId: string};
   /** Without `stationId`, the form adds a station. */
   stationForm: {stationId: string} | undefined;
+  backup: undefined;
   settings: undefined;
   about: undefined;
 };

@@ -27,14 +27,15 @@ export const BackupPreviewSheet: FC<BackupPreviewSheetProps> = ({fileName, previ
   const deletionText = deletedLocationNames.length > 0 ? `Deletes ${deletedLocationNames.join(', ')}. ` : '';
 
   return (
-    <Sheet
-      overline={fileName}
-      title="Restore this backup?"
-      onClose={onCancel}>
+    <Sheet overline={fileName} title="Restore this backup?" onClose={onCancel}>
       <Column gap={2}>
-<Text weight="bold" numberOfLines={4}>{locationNames.join(' · ')}</Text>
-<Text variant="footnote" color="textSecondary">{`Made ${formatFullDate(getLocalDate(exportedAt, timezone))}, ${formatTime(exportedAt)}`}</Text>
-</Column>
+        <Text weight="bold" numberOfLines={4}>
+          {locationNames.join(' · ')}
+        </Text>
+        <Text
+          variant="footnote"
+          color="textSecondary">{`Made ${formatFullDate(getLocalDate(exportedAt, timezone))}, ${formatTime(exportedAt)}`}</Text>
+      </Column>
       <CountTable counts={counts} />
       {notes.map((note, index) => (
         <Row key={index} gap={8} align="flex-start">

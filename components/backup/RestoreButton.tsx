@@ -32,7 +32,9 @@ export const RestoreButton: FC<RestoreButtonProps> = ({variant, onRestored}) => 
     <>
       {state.status === 'failed' && <Banner icon="alert-circle-outline" title="Nothing was changed" description={state.cause} />}
       <Button variant={variant} icon="backup-restore" label="Restore a backup" isBusy={state.status === 'reading'} onPress={pickFile} />
-      {state.status === 'previewing' && <BackupPreviewSheet fileName={state.fileName} preview={state.preview} onConfirm={confirmImport} onCancel={cancelImport} />}
+      {state.status === 'previewing' && (
+        <BackupPreviewSheet fileName={state.fileName} preview={state.preview} onConfirm={confirmImport} onCancel={cancelImport} />
+      )}
       {state.status === 'importing' && <ProgressDialog />}
     </>
   );

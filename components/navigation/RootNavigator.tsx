@@ -8,6 +8,7 @@ import {AboutScreen} from 'components/screens/AboutScreen';
 import {ActivityLimitsScreen} from 'components/screens/ActivityLimitsScreen';
 import {ActivityPickerScreen} from 'components/screens/ActivityPickerScreen';
 import {AstronomyScreen} from 'components/screens/AstronomyScreen';
+import {BackupScreen} from 'components/screens/BackupScreen';
 import {CardEditorScreen} from 'components/screens/CardEditorScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
 import {FirstRunScreen} from 'components/screens/FirstRunScreen';
@@ -57,6 +58,7 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="stationList" component={StationListScreen} />
             <Stack.Screen name="station" component={StationScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="stationForm" component={StationFormScreen} />
+            <Stack.Screen name="backup" component={BackupScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
             <Stack.Screen name="about" component={AboutScreen} />
           </Stack.Group>

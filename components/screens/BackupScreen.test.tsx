@@ -20,7 +20,7 @@ beforeEach(() => {
 
 const pickFileOverLisbon = async () => {
   await renderAppWithTowns([TOWNS.lisbon], services);
-  await openMoreRow(/^Backup/);
+  await openMoreRow(/Backup/);
   await pressButton('Restore a backup');
 };
 
@@ -36,7 +36,7 @@ describe('export', () => {
   beforeEach(async () => {
     await restoreFixture(services);
     await renderApp(services);
-    await openMoreRow(/^Backup/);
+    await openMoreRow(/Backup/);
   });
 
   it('names the file after the day', async () => {

@@ -61,7 +61,7 @@ export const FirstRunScreen: FC<RootScreenProps<'firstRun'>> = ({navigation}) =>
           <ActivityOverview />
           <Button icon="near-me" label="Use my location" isBusy={isLoading} onPress={handleUseLocation} />
           <Button variant="secondary" icon="magnify" label="Search for a place" onPress={handleSearch} />
-<RestoreButton variant="text" />
+          <RestoreButton variant="text" />
           <Text variant="caption" color="textSecondary" align="center" style={{marginTop: 4}}>
             {'Your location is used to get local weather. No account needed.\nForecasts are a planning aid, not safety advice.'}
           </Text>

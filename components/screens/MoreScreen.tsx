@@ -28,6 +28,7 @@ export const MoreScreen: FC = () => (
       </ListGroup>
       <ListGroup title="App">
         <NavigationRow route="widgets" icon="widgets-outline" title="Widgets" description="Weather at a glance, without the app" />
+        <NavigationRow route="backup" icon="backup-restore" title="Backup" description="Export your data, or restore it from a file" />
         <NavigationRow route="settings" icon="cog-outline" title="Settings" description="Units, forecast providers and privacy" />
       </ListGroup>
     </ScreenScrollView>

@@ -34,14 +34,21 @@ const defineSection = <Entry>(definition: SectionDefinition<Entry>): SectionDefi
 
 /** The arrays of a backup file. docs/backup-format.md explains how to add one. */
 export const BACKUP_SECTIONS = {
-  locations: defineSection({label: 'Places', schema: locationSchema, uniqueKeys: [['id']], references: {stationId: 'stations'}, isRequired: true}),
+  locations: defineSection({
+    label: 'Places',
+    schema: locationSchema,
+    uniqueKeys: [['id']],
+    references: {stationId: 'stations'},
+    isRequired: true,
+  }),
   dashboards: defineSection({
     schema: dashboardSchema,
     uniqueKeys: [['id'], ['locationId']],
     references: {locationId: 'locations', photoUri: 'photos'},
     isRequired: true,
   }),
-  cards: defineSection({label: 'Dashboard cards', 
+  cards: defineSection({
+    label: 'Dashboard cards',
     schema: cardSchema,
     uniqueKeys: [['id']],
     references: {dashboardId: 'dashboards'},
@@ -49,13 +56,15 @@ export const BACKUP_SECTIONS = {
     isExtensible: true,
   }),
   activities: defineSection({label: 'Changed activities', schema: activitySchema, uniqueKeys: [['id']], isExtensible: true}),
-  windowSubscriptions: defineSection({label: 'Followed windows', 
+  windowSubscriptions: defineSection({
+    label: 'Followed windows',
     schema: windowSubscriptionSchema,
     uniqueKeys: [['id']],
     references: {locationId: 'locations'},
     isExtensible: true,
   }),
-  alertSubscriptions: defineSection({label: 'Alert settings', 
+  alertSubscriptions: defineSection({
+    label: 'Alert settings',
     schema: alertSubscriptionSchema.omit({pushToken: true}),
     uniqueKeys: [['locationId']],
     references: {locationId: 'locations'},
@@ -67,13 +76,19 @@ export const BACKUP_SECTIONS = {
     uniqueKeys: [['stationId']],
     references: {stationId: 'stations'},
   }),
-  observations: defineSection({label: 'Station readings', schema: observationSchema, uniqueKeys: [['stationId', 'time']], references: {stationId: 'stations'}}),
+  observations: defineSection({
+    label: 'Station readings',
+    schema: observationSchema,
+    uniqueKeys: [['stationId', 'time']],
+    references: {stationId: 'stations'},
+  }),
   dayAheadForecasts: defineSection({
     schema: dayAheadForecastSchema,
     uniqueKeys: [['locationId', 'provider', 'time']],
     references: {locationId: 'locations'},
   }),
-  photos: defineSection({label: 'Photos', 
+  photos: defineSection({
+    label: 'Photos',
     schema: z.object({fileName: photoFileNameSchema, jpegBase64: z.base64().startsWith(JPEG_BASE64_PREFIX)}),
     uniqueKeys: [['fileName']],
   }),

@@ -43,7 +43,8 @@ const DENIED_PERMISSION_NOTES: Record<PermissionName, string> = {
 export const listRequiredPermissions = (backup: Backup): PermissionName[] =>
   compact([
     backup.locations.some(({isCurrent}) => isCurrent) && 'location',
-    (backup.windowSubscriptions.length > 0 || backup.alertSubscriptions.some(({official, lightningKm}) => official || lightningKm !== null)) &&
+    (backup.windowSubscriptions.length > 0 ||
+      backup.alertSubscriptions.some(({official, lightningKm}) => official || lightningKm !== null)) &&
       'notifications',
     backup.photos.length > 0 && 'photos',
   ]);

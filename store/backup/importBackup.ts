@@ -1,6 +1,5 @@
 import {Backup} from 'domain/backup/backupFormat';
 import {logger} from 'logging/logger';
-import {Services} from 'services';
 import {api} from 'store/api';
 import {reportBackupImported} from 'store/appEvents';
 import {requestMissingPermissions} from 'store/backup/backupPermissions';
@@ -17,7 +16,9 @@ export const importBackup =
   (backup: Backup): AppThunk<void> =>
   async (dispatch, _, services) => {
     await restoreBackup(services, backup);
-    await requestMissingPermissions(services, backup).catch((error: unknown) => logger.warn(`Cannot request permissions: ${String(error)}`));
+    await requestMissingPermissions(services, backup).catch((error: unknown) =>
+      logger.warn(`Cannot request permissions: ${String(error)}`),
+    );
     dispatch(api.util.invalidateTags(['Dashboard', 'Forecast', 'Location', 'Settings']));
     dispatch(reportBackupImported());
     // The backup's current location is where the exporting phone was.

@@ -63,7 +63,11 @@ const location = fc.record({
     createdAt: instant,
   }),
   stationIndex: fc.nat(4),
-  dashboard: fc.record({themeMode: fc.constantFrom('light', 'dark', 'system'), background: fc.constantFrom('scene', 'photo', 'plain'), units}),
+  dashboard: fc.record({
+    themeMode: fc.constantFrom('light', 'dark', 'system'),
+    background: fc.constantFrom('scene', 'photo', 'plain'),
+    units,
+  }),
   jpegBase64: fc.base64String().map(base64 => `/9j/${base64}`),
   cards: generateList(
     fc.record({

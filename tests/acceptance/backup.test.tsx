@@ -17,7 +17,7 @@ it('check 11: importing a backup returns the deleted locations and their cards, 
   await pressButton('Remove Hourly');
   await moveItem('Astronomy', 'moveUp');
   await pressButton('Save');
-  await openMoreRow(/^Backup/);
+  await openMoreRow(/Backup/);
   await pressButton('Export a backup');
 
   await restartApp(connectToDatabaseFile(services));
@@ -27,7 +27,7 @@ it('check 11: importing a backup returns the deleted locations and their cards, 
   expect(listReorderableItems()).toEqual(['Lisbon']);
 
   await pressButton('Back');
-  await openMoreRow(/^Backup/);
+  await openMoreRow(/Backup/);
   await pressButton('Restore a backup');
   await pressButton('Replace my data');
   await pressButton(/change location/);
