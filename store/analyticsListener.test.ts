@@ -2,8 +2,10 @@ import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {saveLocation} from 'dev/fakes/fakeServices';
 import {reportAppOpened, reportScreenViewed} from 'store/appEvents';
 import {createStore} from 'store/createStore';
+import {currentLocationApi} from 'store/currentLocationApi';
 import {forecastsApi, getForecastKey} from 'store/forecastsApi';
 import {locationsApi} from 'store/locationsApi';
+import {mapApi} from 'store/mapApi';
 import {settingsApi} from 'store/settingsApi';
 import {createTestServices} from 'tests/support/testServices';
 
@@ -20,9 +22,11 @@ const listTrackedEvents = async (actions, services = createTestServices()) => {
   return services.analytics.trackedEvents;
 };
 
-it('tracks an added location without its name or coordinates', async () => {
-  const action = locationsApi.endpoints.addLocation.initiate({...TOWNS.lisbon, isCurrent: false});
-
+it.each([
+  ['a search result', locationsApi.endpoints.addLocation.initiate({...TOWNS.lisbon, isCurrent: false})],
+  ['the current location', currentLocationApi.endpoints.addCurrentLocation.initiate()],
+  ['a map point', mapApi.endpoints.savePoint.initiate({name: 'Summit', position: {lat: 38.79, lon: -9.39}})],
+])('tracks the addition of %s without its name or coordinates', async (_, action) => {
   expect(await listTrackedEvents([action])).toEqual([{name: 'location_added'}]);
 });
 

@@ -1,11 +1,21 @@
-import {isAllOf, isRejectedWithValue, UnknownAction} from '@reduxjs/toolkit';
+import {isAllOf, isAnyOf, isRejectedWithValue, UnknownAction} from '@reduxjs/toolkit';
 
 import {getSettings} from 'database/settingsRepository';
 import {Services} from 'services';
-import {reportAppOpened, reportCardRenderFailure, reportScreenRenderFailure, reportScreenViewed} from 'store/appEvents';
+import {
+  reportAppOpened,
+  reportBackupImported,
+  reportBackupImportFailure,
+  reportCardRenderFailure,
+  reportScreenRenderFailure,
+  reportScreenViewed,
+} from 'store/appEvents';
+import {backupApi} from 'store/backup/backupApi';
+import {currentLocationApi} from 'store/currentLocationApi';
 import {dashboardsApi} from 'store/dashboardsApi';
 import {forecastsApi} from 'store/forecastsApi';
 import {locationsApi} from 'store/locationsApi';
+import {mapApi} from 'store/mapApi';
 import {StartListening} from 'store/StartListening';
 import {stationsApi} from 'store/stations/stationsApi';
 import {windowSubscriptionsApi} from 'store/windowSubscriptionsApi';
@@ -20,13 +30,23 @@ const matchScreenViewed =
 
 const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['app_opened', reportAppOpened.match],
-  ['location_added', locationsApi.endpoints.addLocation.matchFulfilled],
+  [
+    'location_added',
+    isAnyOf(
+      locationsApi.endpoints.addLocation.matchFulfilled,
+      currentLocationApi.endpoints.addCurrentLocation.matchFulfilled,
+      mapApi.endpoints.savePoint.matchFulfilled,
+    ),
+  ],
   ['location_deleted', locationsApi.endpoints.deleteLocation.matchFulfilled],
   ['dashboard_saved', dashboardsApi.endpoints.saveDashboard.matchFulfilled],
   ['station_added', stationsApi.endpoints.addStation.matchFulfilled],
   ['window_followed', windowSubscriptionsApi.endpoints.addWindowSubscription.matchFulfilled],
   ['activities_viewed', matchScreenViewed('activities')],
   ['map_viewed', matchScreenViewed('map')],
+  ['backup_exported', backupApi.endpoints.exportBackup.matchFulfilled],
+  ['backup_imported', reportBackupImported.match],
+  ['backup_import_failed', reportBackupImportFailure.match],
   // A call that joins a request in flight is also rejected, but without a value.
   ['forecast_request_failed', isAllOf(forecastsApi.endpoints.refreshForecasts.matchRejected, isRejectedWithValue())],
   ['card_render_failed', reportCardRenderFailure.match],

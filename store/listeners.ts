@@ -3,12 +3,14 @@ import {createListenerMiddleware, Middleware} from '@reduxjs/toolkit';
 import {logger} from 'logging/logger';
 import {Services} from 'services';
 import {registerAnalyticsListener} from 'store/analyticsListener';
+import {registerBackupCleanupListener} from 'store/backup/backupCleanupListener';
 import {StartListening} from 'store/StartListening';
 import {registerWindowNotificationListener} from 'store/windowNotifications';
 
 /** A feature that reacts to other features' actions adds its function here. */
 const LISTENER_REGISTRATIONS: ((startListening: StartListening) => void)[] = [
   registerAnalyticsListener,
+  registerBackupCleanupListener,
   registerWindowNotificationListener,
 ];
 

@@ -34,7 +34,7 @@ const savePoint = async (services: Services, {name, position}: NamedPoint): Prom
   return null;
 };
 
-const mapApi = api.injectEndpoints({
+export const mapApi = api.injectEndpoints({
   endpoints: build => ({
     getTimeline: build.query<Timeline, TimelineRequest>({
       queryFn: createQueryFn(fetchTimeline),
