@@ -3,6 +3,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
+import {SubscriptionSync} from 'components/activities/subscriptions/SubscriptionSync';
 import {DeviceStateSync} from 'components/app/DeviceStateSync';
 import {StartupGate} from 'components/app/StartupGate';
 import {StationPoller} from 'components/app/StationPoller';
@@ -30,6 +31,7 @@ export const App: FC<AppProps> = ({services}) => {
               <StartupGate>
                 <RootNavigator />
                 <DeviceStateSync />
+                <SubscriptionSync />
                 <StationPoller />
                 <WidgetSync />
               </StartupGate>

@@ -22,6 +22,7 @@ export type RootRoutes = {
   locationRanking: {activityId: ActivityId};
   activityLimits: {activityId: ActivityId};
   activityPicker: undefined;
+  windowSubscriptions: undefined;
   locationSearch: {positionFailure: Failure} | undefined;
   firstRun: undefined;
   cardEditor: {locationId: string};

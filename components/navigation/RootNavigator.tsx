@@ -21,6 +21,7 @@ import {StationFormScreen} from 'components/screens/StationFormScreen';
 import {StationListScreen} from 'components/screens/StationListScreen';
 import {StationScreen} from 'components/screens/StationScreen';
 import {WidgetsScreen} from 'components/screens/WidgetsScreen';
+import {WindowSubscriptionsScreen} from 'components/screens/WindowSubscriptionsScreen';
 import {useAppDispatch} from 'hooks/useStore';
 import {useTheme} from 'hooks/useTheme';
 import {RootRoutes} from 'routes';
@@ -50,6 +51,7 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="locationRanking" component={LocationRankingScreen} />
             <Stack.Screen name="activityLimits" component={ActivityLimitsScreen} />
             <Stack.Screen name="activityPicker" component={ActivityPickerScreen} />
+            <Stack.Screen name="windowSubscriptions" component={WindowSubscriptionsScreen} />
             <Stack.Screen name="cardEditor" component={CardEditorScreen} />
             <Stack.Screen name="detail" component={DetailScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="providerCompare" component={ProviderCompareScreen} options={CHART_SCREEN_OPTIONS} />

@@ -77,6 +77,12 @@ export const ActivitiesScreen: FC<ActivitiesScreenProps> = ({navigation, route})
               onEditLimits={handleEditLimits}
             />
             <ListGroup>
+              <NavigationRow
+                icon="calendar-check-outline"
+                title="Followed windows"
+                description="For every activity and place"
+                route="windowSubscriptions"
+              />
               <ListRow icon="podium" title="Best place" description="Rank your saved locations for a day" onPress={handleRankLocations} />
               <NavigationRow
                 icon="playlist-check"

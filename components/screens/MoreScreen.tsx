@@ -13,6 +13,12 @@ export const MoreScreen: FC = () => (
       </Text>
       <ListGroup title="Weather">
         <NavigationRow
+          route="windowSubscriptions"
+          icon="calendar-check-outline"
+          title="Followed windows"
+          description="Your plans and their reminders"
+        />
+        <NavigationRow
           route="providerCompare"
           icon="compare-horizontal"
           title="Compare forecasts"
