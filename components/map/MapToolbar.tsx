@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {FC, memo, useCallback, useState} from 'react';
 
 import {IconButton} from 'components/content/IconButton';
@@ -32,6 +33,9 @@ const MapToolbarContent: FC<MapToolbarProps> = ({locations, focusedLocation, onF
     },
     [onFocusLocation],
   );
+
+  // A tapped notification can change the tab under an open sheet.
+  useFocusEffect(useCallback(() => handleClose, [handleClose]));
 
   return (
     <Row gap={12} align="flex-start" justify="space-between" pointerEvents="box-none">

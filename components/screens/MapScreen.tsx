@@ -73,7 +73,7 @@ export const MapScreen: FC = () => {
           />
         </Column>
       </Column>
-      <SelectionModal state={selectionState} timezone={focusedLocation.timezone} />
+      {isFocused && <SelectionModal state={selectionState} timezone={focusedLocation.timezone} />}
     </Screen>
   );
 };
