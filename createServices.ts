@@ -17,6 +17,7 @@ import {createHttpForecastSource} from 'network/httpForecastSource';
 import {createHttpGeocoder} from 'network/httpGeocoder';
 import {createHttpHazardSource} from 'network/httpHazardSource';
 import {createHttpNowcastSource} from 'network/httpNowcastSource';
+import {createHttpPushGateway} from 'network/httpPushGateway';
 import {createHttpStationClient} from 'network/httpStationClient';
 import {createHttpTileSource} from 'network/httpTileSource';
 import {ServerClient} from 'network/serverClient';
@@ -42,6 +43,7 @@ export const createServices = (client: ServerClient): Omit<Services, 'widgetWrit
   photoLibrary: expoPhotoLibrary,
   photoStorage: expoPhotoStorage,
   positionSource: expoPositionSource,
+  pushGateway: createHttpPushGateway(client, {createUuid: randomUUID, secureStorage: expoSecureStorage}),
   regionSettings: readRegionSettings(),
   secureStorage: expoSecureStorage,
   stationClient: createHttpStationClient(),

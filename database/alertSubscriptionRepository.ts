@@ -1,5 +1,5 @@
 import {booleanColumnSchema} from 'database/rows';
-import {AlertSubscription, alertSubscriptionSchema} from 'domain/alerts/alertSubscription';
+import {AlertChoices, AlertSubscription, alertSubscriptionSchema, DEFAULT_ALERT_CHOICES} from 'domain/alerts/alertSubscription';
 import {SqlExecutor} from 'services/Database';
 
 const rowsSchema = alertSubscriptionSchema.extend({official: booleanColumnSchema}).array();
@@ -16,3 +16,14 @@ export const saveAlertSubscription = (executor: SqlExecutor, subscription: Alert
     [locationId, official, lightningKm, pushToken],
   );
 };
+
+/** Creates the row if the location has none. */
+export const updateAlertChoices = async (transaction: SqlExecutor, locationId: string, changes: Partial<AlertChoices>): Promise<void> => {
+  const [subscription] = rowsSchema.parse(
+    await transaction.queryRows('SELECT * FROM alertSubscription WHERE locationId = ?', [locationId]),
+  );
+  await saveAlertSubscription(transaction, {locationId, pushToken: null, ...DEFAULT_ALERT_CHOICES, ...subscription, ...changes});
+};
+
+export const updatePushToken = (executor: SqlExecutor, locationId: string, pushToken: string): Promise<void> =>
+  executor.runStatement('UPDATE alertSubscription SET pushToken = ? WHERE locationId = ?', [pushToken, locationId]);

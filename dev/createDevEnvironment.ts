@@ -27,11 +27,12 @@ export const createDevEnvironment = async (): Promise<DevEnvironment> => {
   const devStore = await openDevStore(database);
   await syncServerStatus(client, devStore);
 
-  const realServices = createServices(createDevClient(client, devStore));
+  const devClient = createDevClient(client, devStore);
+  const realServices = createServices(devClient);
   const clock = createDevClock(realServices.clock, devStore);
   const baseServices: Services = {
     ...realServices,
-    ...(Platform.OS === 'web' && createBrowserServices(clock)),
+    ...(Platform.OS === 'web' && createBrowserServices(clock, devClient)),
     clock,
     connectivity: createDevConnectivity(realServices.connectivity, devStore),
     database,

@@ -12,6 +12,7 @@ import {NowcastSource} from 'services/NowcastSource';
 import {PhotoLibrary} from 'services/PhotoLibrary';
 import {PhotoStorage} from 'services/PhotoStorage';
 import {PositionSource} from 'services/PositionSource';
+import {PushGateway} from 'services/PushGateway';
 import {RegionSettings} from 'services/RegionSettings';
 import {SecureStorage} from 'services/SecureStorage';
 import {StationClient} from 'services/StationClient';
@@ -35,6 +36,7 @@ export interface Services {
   photoLibrary: PhotoLibrary;
   photoStorage: PhotoStorage;
   positionSource: PositionSource;
+  pushGateway: PushGateway;
   regionSettings: RegionSettings;
   secureStorage: SecureStorage;
   stationClient: StationClient;

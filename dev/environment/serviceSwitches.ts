@@ -7,6 +7,7 @@ import {createFakeNowcastSource, createNowcast} from 'dev/fakes/fakeNowcastSourc
 import {createFakeStationClient, StationScenario} from 'dev/fakes/fakeStationClient';
 import {createFakeTileSource} from 'dev/fakes/fakeTileSource';
 import {createLisbonHazardSource} from 'dev/fakes/lisbonHazardSource';
+import {TestAlertGateway} from 'dev/fakes/testAlertGateway';
 import {Instant, MINUTE_MS} from 'domain/time/instant';
 import {Services} from 'services';
 
@@ -63,6 +64,14 @@ export const STATION_SWITCH: ServiceSwitch = {
   ],
 };
 
+const FAKE_PUSH_OPTION: ServiceOption = {
+  label: 'Fake',
+  createOverrides: services => {
+    const pushGateway = new TestAlertGateway(services);
+    return {pushGateway, hazardSource: pushGateway.hazardSource};
+  },
+};
+
 /** Each entry is one group of options in the developer menu. */
 export const SERVICE_SWITCHES: ServiceSwitch[] = [
   {label: 'Forecast', options: [{label: 'Server'}, ...FORECAST_SCENARIO_OPTIONS]},
@@ -83,6 +92,7 @@ export const SERVICE_SWITCHES: ServiceSwitch[] = [
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
   },
   STATION_SWITCH,
+  {label: 'Push', options: [FAKE_PUSH_OPTION, {label: 'Server'}]},
   {label: 'Analytics', options: [{label: 'Console', createOverrides: () => ({analytics: consoleAnalytics})}, {label: 'Server'}]},
 ];
 

@@ -16,6 +16,7 @@ import {FakeNotifier} from 'dev/fakes/fakeNotifier';
 import {createFakeNowcastSource, FakeNowcastSource} from 'dev/fakes/fakeNowcastSource';
 import {createFakePhotoLibrary, createFakePhotoStorage, FakePhotoLibrary, FakePhotoStorage} from 'dev/fakes/fakePhotos';
 import {createFakePositionSource, FakePositionSource} from 'dev/fakes/fakePositionSource';
+import {FakePushGateway} from 'dev/fakes/fakePushGateway';
 import {createFakeSecureStorage, FakeSecureStorage} from 'dev/fakes/fakeSecureStorage';
 import {createFakeStationClient, FakeStationClient} from 'dev/fakes/fakeStationClient';
 import {createFakeTileSource, FakeTileSource} from 'dev/fakes/fakeTileSource';
@@ -44,6 +45,7 @@ export interface FakeServices extends Services {
   photoLibrary: FakePhotoLibrary;
   photoStorage: FakePhotoStorage;
   positionSource: FakePositionSource;
+  pushGateway: FakePushGateway;
   secureStorage: FakeSecureStorage;
   stationClient: FakeStationClient;
   tileSource: FakeTileSource;
@@ -70,6 +72,7 @@ export const createFakeServices = (driver: SqlExecutor, now: Instant = FAKE_STAR
     photoLibrary: createFakePhotoLibrary(),
     photoStorage: createFakePhotoStorage(),
     positionSource: createFakePositionSource(),
+    pushGateway: new FakePushGateway(connectivity, randomUUID),
     regionSettings: {languageTag: 'en-GB', timezone: 'Europe/Lisbon', units: METRIC_UNITS, uses24HourClock: true},
     secureStorage: createFakeSecureStorage(),
     stationClient: createFakeStationClient(connectivity),

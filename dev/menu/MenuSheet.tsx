@@ -64,7 +64,9 @@ const ActionButton: FC<ActionButtonProps> = ({action, onRestart, onClose}) => {
     onClose();
     return action.runAction({services, restartApp: onRestart});
   }, [action, services, onRestart, onClose]);
-  return <Button variant="secondary" label={action.label} onPress={handlePress} />;
+  const disabledReason = action.getDisabledReason?.(services) ?? null;
+  const label = disabledReason === null ? action.label : `${action.label} (${disabledReason})`;
+  return <Button variant="secondary" label={label} isDisabled={disabledReason !== null} onPress={handlePress} />;
 };
 
 export const MenuSheet: FC<MenuSheetProps> = ({devStore, state, onRestart, onClose}) => {

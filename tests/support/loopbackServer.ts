@@ -20,7 +20,7 @@ export const startLoopbackServer = async (handleRequest: RequestListener) => {
   });
   runningServers.push(server);
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  return {url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, requestPaths};
+  return {url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, requestPaths, httpServer: server};
 };
 
 export const sendJson = (response, status, body) => {
