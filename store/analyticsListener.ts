@@ -3,6 +3,7 @@ import {isAllOf, isAnyOf, isRejectedWithValue, UnknownAction} from '@reduxjs/too
 import {getSettings} from 'database/settingsRepository';
 import {Services} from 'services';
 import {
+  reportAlertsEnabled,
   reportAppOpened,
   reportBackupImported,
   reportBackupImportFailure,
@@ -42,6 +43,7 @@ const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['dashboard_saved', dashboardsApi.endpoints.saveDashboard.matchFulfilled],
   ['station_added', stationsApi.endpoints.addStation.matchFulfilled],
   ['window_followed', windowSubscriptionsApi.endpoints.addWindowSubscription.matchFulfilled],
+  ['alerts_enabled', reportAlertsEnabled.match],
   ['activities_viewed', matchScreenViewed('activities')],
   ['map_viewed', matchScreenViewed('map')],
   ['backup_exported', backupApi.endpoints.exportBackup.matchFulfilled],

@@ -15,3 +15,5 @@ export const reportCardRenderFailure = createAction('app/cardRenderFailed');
 export const reportBackupImported = createAction('backup/imported');
 
 export const reportBackupImportFailure = createAction('backup/importFailed');
+
+export const reportAlertsEnabled = createAction('alerts/enabled');

@@ -1,4 +1,5 @@
 import {Services} from 'services';
+import {syncAlerts} from 'store/alerts/syncAlerts';
 import {AppDispatch} from 'store/createStore';
 import {refreshStaleForecasts} from 'store/forecastCache';
 import {pollStations} from 'store/stations/stationPolling';
@@ -18,6 +19,7 @@ const FORECAST_STEPS = [refreshStaleForecasts, syncWindowNotifications, rewriteW
 
 /** The parts run concurrently, so steps that depend on each other belong in one part. */
 export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [
+  {name: 'alerts', runPart: syncAlerts},
   {name: 'stations', runPart: (_, dispatch) => dispatch(pollStations())},
   {name: 'forecasts', runPart: chainSteps(FORECAST_STEPS)},
 ];

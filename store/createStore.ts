@@ -1,11 +1,12 @@
 import {combineSlices, configureStore, Store, ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 
 import {Services} from 'services';
+import {alertSyncSlice} from 'store/alerts/alertSyncSlice';
 import {api} from 'store/api';
 import {createListeners} from 'store/listeners';
 import {toastSlice} from 'store/toastSlice';
 
-const rootReducer = combineSlices(api, toastSlice);
+const rootReducer = combineSlices(api, alertSyncSlice, toastSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -2,6 +2,7 @@ import {createListenerMiddleware, Middleware} from '@reduxjs/toolkit';
 
 import {logger} from 'logging/logger';
 import {Services} from 'services';
+import {registerAlertSyncListener} from 'store/alerts/syncAlerts';
 import {registerAnalyticsListener} from 'store/analyticsListener';
 import {registerBackupCleanupListener} from 'store/backup/backupCleanupListener';
 import {StartListening} from 'store/StartListening';
@@ -9,6 +10,7 @@ import {registerWindowNotificationListener} from 'store/windowNotifications';
 
 /** A feature that reacts to other features' actions adds its function here. */
 const LISTENER_REGISTRATIONS: ((startListening: StartListening) => void)[] = [
+  registerAlertSyncListener,
   registerAnalyticsListener,
   registerBackupCleanupListener,
   registerWindowNotificationListener,
