@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
 import {SubscriptionSync} from 'components/activities/subscriptions/SubscriptionSync';
+import {AlertSync} from 'components/alerts/AlertSync';
 import {DeviceStateSync} from 'components/app/DeviceStateSync';
 import {StartupGate} from 'components/app/StartupGate';
 import {StationPoller} from 'components/app/StationPoller';
@@ -31,6 +32,7 @@ export const App: FC<AppProps> = ({services}) => {
               <StartupGate>
                 <RootNavigator />
                 <DeviceStateSync />
+                <AlertSync />
                 <SubscriptionSync />
                 <StationPoller />
                 <WidgetSync />

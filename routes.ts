@@ -36,6 +36,7 @@ export type RootRoutes = {
   /** Without `stationId`, the form adds a station. */
   stationForm: {stationId: string} | undefined;
   backup: undefined;
+  alertSettings: undefined;
   settings: undefined;
   about: undefined;
 };

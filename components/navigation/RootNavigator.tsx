@@ -7,6 +7,7 @@ import {TabNavigator} from 'components/navigation/TabNavigator';
 import {AboutScreen} from 'components/screens/AboutScreen';
 import {ActivityLimitsScreen} from 'components/screens/ActivityLimitsScreen';
 import {ActivityPickerScreen} from 'components/screens/ActivityPickerScreen';
+import {AlertSettingsScreen} from 'components/screens/AlertSettingsScreen';
 import {AstronomyScreen} from 'components/screens/AstronomyScreen';
 import {BackupScreen} from 'components/screens/BackupScreen';
 import {CardEditorScreen} from 'components/screens/CardEditorScreen';
@@ -61,6 +62,7 @@ export const RootNavigator: FC = () => {
             <Stack.Screen name="station" component={StationScreen} options={CHART_SCREEN_OPTIONS} />
             <Stack.Screen name="stationForm" component={StationFormScreen} />
             <Stack.Screen name="backup" component={BackupScreen} />
+            <Stack.Screen name="alertSettings" component={AlertSettingsScreen} />
             <Stack.Screen name="settings" component={SettingsScreen} />
             <Stack.Screen name="about" component={AboutScreen} />
           </Stack.Group>

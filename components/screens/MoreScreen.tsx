@@ -12,6 +12,7 @@ export const MoreScreen: FC = () => (
         More
       </Text>
       <ListGroup title="Weather">
+        <NavigationRow route="alertSettings" icon="bell-outline" title="Alerts" description="Official warnings and nearby lightning" />
         <NavigationRow
           route="windowSubscriptions"
           icon="calendar-check-outline"
