@@ -19,6 +19,8 @@ export const CARD_TYPES = [
 ] as const;
 export type CardType = (typeof CARD_TYPES)[number];
 
+export const MAX_CARD_COUNT = 50;
+
 const DEFAULT_CARD_TYPES: CardType[] = ['current', 'summary', 'alerts', 'activity', 'hourly', 'daily', 'astronomy'];
 
 export const cardSchema = z.object({

@@ -3,7 +3,9 @@ import {readFileSync} from 'node:fs';
 import {completeFirstRun} from 'e2e/support/actions';
 import {expect, test} from 'e2e/support/test';
 
-const FIXTURE_PATH = 'tests/fixtures/backup-version-1.json';
+// Without its keys, the fixture's station is never polled.
+const BACKUP_JSON = {...JSON.parse(readFileSync('tests/fixtures/backup-version-1.json', 'utf8')), stationKeys: []};
+const BACKUP_FILE = {name: 'renamed.txt', mimeType: 'text/plain', buffer: Buffer.from(JSON.stringify(BACKUP_JSON))};
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
@@ -31,8 +33,9 @@ test('an exported file brings its place back, also on the next launch', async ({
   await getButton(page, 'Export a backup').click();
   const download = await downloadEvent;
   expect(download.suggestedFilename()).toMatch(/^clearspell-backup-\d{4}-\d\d-\d\d\.json$/);
-  await replaceData(page, FIXTURE_PATH);
+  await replaceData(page, BACKUP_FILE);
   await expect(page.getByRole('heading', {name: 'Tromsø'})).toBeVisible();
+  await expect(page.getByText('Feels like')).toBeVisible();
 
   await openBackupScreen(page);
   await replaceData(page, await download.path());
@@ -44,7 +47,7 @@ test('an exported file brings its place back, also on the next launch', async ({
 test('a new phone restores a dashboard with its photo from First run', async ({page}) => {
   await page.goto('/');
 
-  await pickBackup(page, FIXTURE_PATH);
+  await pickBackup(page, BACKUP_FILE);
   await getButton(page, 'Restore').click();
 
   await expect(page.getByRole('heading', {name: 'Tromsø'})).toBeVisible();
@@ -54,7 +57,7 @@ test('a new phone restores a dashboard with its photo from First run', async ({p
 test('a truncated file is refused with its cause', async ({page}) => {
   await page.goto('/');
 
-  await pickBackup(page, {name: 'backup.txt', mimeType: 'text/plain', buffer: readFileSync(FIXTURE_PATH).subarray(0, 1000)});
+  await pickBackup(page, {...BACKUP_FILE, buffer: BACKUP_FILE.buffer.subarray(0, 1000)});
 
-  await expect(page.getByRole('alert')).toContainText('This file is cut short.');
+  await expect(page.getByText('This file is cut short.')).toBeVisible();
 });

@@ -5,10 +5,13 @@ import {Services} from 'services';
 import {SqlExecutor} from 'services/Database';
 import {convertToFailure, Failure} from 'services/ServiceError';
 
+/** A backup import invalidates these, so every query of the user's data must provide one. */
+export const SHARED_TAG_TYPES = ['Dashboard', 'Forecast', 'Location', 'Permission', 'Settings'] as const;
+
 /** Each resource injects its endpoints from its own file, and adds any further tag type with `enhanceEndpoints`. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['Dashboard', 'Forecast', 'Location', 'Permission', 'Settings'],
+  tagTypes: SHARED_TAG_TYPES,
   // By default, invalidation waits for every pending query, so a slow request would delay the result of a local save.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),

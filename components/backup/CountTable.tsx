@@ -13,7 +13,7 @@ interface CountTableProps {
 }
 
 export const CountTable: FC<CountTableProps> = ({counts}) => (
-  <Column gap={8}>
+  <Column gap={4} style={{paddingBottom: 4}}>
     <Row aria-hidden gap={8}>
       <Column style={LABEL_STYLE} />
       {['Now', 'After'].map(title => (

@@ -2,8 +2,8 @@ import {ComponentProps, FC} from 'react';
 import {ActivityIndicator, Dialog, Portal} from 'react-native-paper';
 
 import {BackupPreviewSheet} from 'components/backup/BackupPreviewSheet';
-import {Banner} from 'components/content/Banner';
 import {Button} from 'components/content/Button';
+import {ConfirmDialog} from 'components/content/ConfirmDialog';
 import {Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {useBackupImport} from 'hooks/useBackupImport';
@@ -30,12 +30,21 @@ export const RestoreButton: FC<RestoreButtonProps> = ({variant, onRestored}) => 
 
   return (
     <>
-      {state.status === 'failed' && <Banner icon="alert-circle-outline" title="Nothing was changed" description={state.cause} />}
       <Button variant={variant} icon="backup-restore" label="Restore a backup" isBusy={state.status === 'reading'} onPress={pickFile} />
       {state.status === 'previewing' && (
         <BackupPreviewSheet fileName={state.fileName} preview={state.preview} onConfirm={confirmImport} onCancel={cancelImport} />
       )}
       {state.status === 'importing' && <ProgressDialog />}
+      {state.status === 'failed' && (
+        <ConfirmDialog
+          title="Couldn't restore this file"
+          description={`${state.cause} Nothing was changed.`}
+          confirmLabel="Choose a file"
+          cancelLabel="Close"
+          onConfirm={pickFile}
+          onCancel={cancelImport}
+        />
+      )}
     </>
   );
 };

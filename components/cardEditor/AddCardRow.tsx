@@ -9,11 +9,9 @@ import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {CARD_DEFINITIONS} from 'components/dashboard/cardDefinitions';
 import {Text} from 'components/text/Text';
-import {CARD_TYPES, CardType} from 'domain/card';
+import {CARD_TYPES, CardType, MAX_CARD_COUNT} from 'domain/card';
 import {CardDraft} from 'domain/dashboard';
 import {useDisclosure} from 'hooks/useDisclosure';
-
-const MAX_CARD_COUNT = 50;
 
 interface CatalogueRowProps {
   type: CardType;

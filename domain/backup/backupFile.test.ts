@@ -20,7 +20,7 @@ it.each([
 
 it.each([
   ['an empty file', Buffer.from(''), 'This file is empty.'],
-  ['a CSV file', Buffer.from('name,lat\nLisbon,38.72'), "This file isn't a Clearspell backup."],
+  ['a CSV file', Buffer.from('name,lat\nLisbon,38.72'), "This file isn't a Clearspell backup, which is JSON"],
   ['a trailing comma', Buffer.from('{"version": 1,}'), "This file isn't valid JSON."],
   ['Latin-1 text', Buffer.from(FIXTURE_TEXT, 'latin1'), 'save it again as UTF-8'],
   ['UTF-16 text', Buffer.from(`\uFEFF${FIXTURE_TEXT}`, 'utf16le'), 'save it again as UTF-8'],

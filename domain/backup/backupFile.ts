@@ -31,7 +31,7 @@ export const decodeBackupFile = (bytes: Uint8Array): Record<string, unknown> => 
     throw new BackupError('This file is empty. If it is in cloud storage, download it first.');
   }
   if (!text.startsWith('{')) {
-    throw new BackupError("This file isn't a Clearspell backup.");
+    throw new BackupError("This file isn't a Clearspell backup, which is JSON text that starts with “{”.");
   }
   const [, json] = attempt(() => JSON.parse(text) as Record<string, unknown>);
   if (json === null) {

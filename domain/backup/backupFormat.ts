@@ -8,6 +8,7 @@ import {dashboardSchema, photoFileNameSchema} from 'domain/dashboard';
 import {locationSchema} from 'domain/location';
 import {Settings} from 'domain/settings';
 import {dayAheadForecastSchema} from 'domain/stations/dayAheadForecast';
+import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {observationSchema} from 'domain/stations/observation';
 import {stationKeysSchema, stationSchema} from 'domain/stations/station';
 
@@ -15,6 +16,14 @@ export const BACKUP_VERSION = 1;
 
 /** The Base64 form of the bytes with which every JPEG starts. */
 export const JPEG_BASE64_PREFIX = '/9j/';
+
+/** The import assigns each `secretRef`, so a file cannot address secure storage. */
+const backupStationSchema = stationSchema.omit({secretRef: true}).superRefine((station, context) => {
+  const values: Record<string, unknown> = station;
+  for (const {name} of STATION_KIND_DEFINITIONS[station.kind].fields.filter(field => values[field.name] === null)) {
+    context.addIssue({code: 'custom', path: [name], message: `A ${station.kind} station requires ${name}`});
+  }
+});
 
 interface SectionDefinition<Entry> {
   /** The section's row in the preview, if it has one. */
@@ -69,8 +78,7 @@ export const BACKUP_SECTIONS = {
     uniqueKeys: [['locationId']],
     references: {locationId: 'locations'},
   }),
-  // The import assigns each `secretRef`, so a file cannot address secure storage.
-  stations: defineSection({label: 'Stations', schema: stationSchema.omit({secretRef: true}), uniqueKeys: [['id']]}),
+  stations: defineSection({label: 'Stations', schema: backupStationSchema, uniqueKeys: [['id']]}),
   stationKeys: defineSection({
     schema: stationKeysSchema.extend({stationId: z.uuid()}),
     uniqueKeys: [['stationId']],

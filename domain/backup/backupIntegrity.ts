@@ -1,5 +1,8 @@
+import {countBy} from 'es-toolkit';
+
 import {createMalformedBackupError} from 'domain/backup/BackupError';
 import {BACKUP_SECTIONS, BackupSections, SECTION_NAMES, SectionName} from 'domain/backup/backupFormat';
+import {MAX_CARD_COUNT} from 'domain/card';
 
 type Entry = Record<string, unknown>;
 
@@ -38,6 +41,9 @@ export const validateIntegrity = (sections: BackupSections): void => {
   // Each dashboard has a location of its own by now, so comparing the counts is enough.
   if (sections.dashboards.length < sections.locations.length) {
     throw createMalformedBackupError('a location has no dashboard');
+  }
+  if (Object.values(countBy(sections.cards, card => card.dashboardId)).some(cardCount => cardCount > MAX_CARD_COUNT)) {
+    throw createMalformedBackupError(`a dashboard has more than ${MAX_CARD_COUNT} cards`);
   }
   if (sections.locations.filter(({isCurrent}) => isCurrent).length > 1) {
     throw createMalformedBackupError('it has more than one current location');

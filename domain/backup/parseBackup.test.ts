@@ -1,3 +1,7 @@
+import {randomUUID} from 'node:crypto';
+
+import {range} from 'es-toolkit';
+
 import {parseBackup} from 'domain/backup/parseBackup';
 import {createBackupJson} from 'tests/support/backups';
 
@@ -15,6 +19,9 @@ describe('rejects', () => {
     ['locations[1].name is missing', json => delete json.locations[1].name],
     ["locations[1].lat isn't valid", json => (json.locations[1].lat = 91)],
     ['cards[0].type is missing', json => delete json.cards[0].type],
+    ["cards[0].type isn't valid", json => (json.cards[0].type = 'Current')],
+    ["cards[1].type isn't valid", json => (json.cards[1].type = 'current ')],
+    ["stations[0].host isn't valid", json => (json.stations[0].kind = 'local')],
     ["settings.isAnalyticsEnabled isn't valid", json => (json.settings.isAnalyticsEnabled = 'no')],
     ["alertSubscriptions[0].lightningKm isn't valid", json => (json.alertSubscriptions[0].lightningKm = 51)],
     ["photos[0].jpegBase64 isn't valid", json => (json.photos[0].jpegBase64 = btoa('<html>'))],
@@ -27,6 +34,7 @@ describe('rejects', () => {
     ['cards[5] repeats the id of an earlier entry', json => json.cards.push(json.cards[0])],
     ['dashboards[3] repeats the locationId of an earlier entry', json => json.dashboards.push({...json.dashboards[0], id: UNKNOWN_ID})],
     ['a location has no dashboard', json => json.locations.push({...json.locations[2], id: UNKNOWN_ID})],
+    ['a dashboard has more than 50 cards', json => (json.cards = range(51).map(() => ({...json.cards[0], id: randomUUID()})))],
     ['it has more than one current location', json => (json.locations[1].isCurrent = true)],
   ])('with "%s"', (expectedMessage, edit) => {
     expect(() => parseEditedFixture(edit)).toThrow(expectedMessage);

@@ -29,13 +29,19 @@ const parseValue = <Value>(schema: z.ZodType<Value>, value: unknown, path: JsonP
   throw createMalformedBackupError(`${fieldPath} ${issue?.input === undefined ? 'is missing' : "isn't valid"}`);
 };
 
+/** False for a known name that was mistyped with other case, spaces or punctuation. */
+const isUnknownEnumValue = (issue: z.core.$ZodIssue): boolean => {
+  const name = typeof issue.input === 'string' ? issue.input.toLowerCase() : '';
+  return (
+    issue.code === 'invalid_value' &&
+    /^\w+$/.test(name) &&
+    issue.values.every(value => typeof value === 'string' && value.toLowerCase() !== name)
+  );
+};
+
 /** Whether the only fault of `value` is a name that this release lacks, such as a card type. */
 const isFromNewerRelease = (schema: z.ZodType, value: unknown): boolean =>
-  schema
-    .safeParse(value, {reportInput: true})
-    .error?.issues.every(
-      issue => issue.code === 'invalid_value' && [issue.input, ...issue.values].every(name => typeof name === 'string'),
-    ) ?? false;
+  schema.safeParse(value, {reportInput: true}).error?.issues.every(isUnknownEnumValue) ?? false;
 
 const parseSection = (name: SectionName, section: unknown, skippedPaths: JsonPath[]): unknown[] => {
   const {schema, isRequired, isExtensible} = BACKUP_SECTIONS[name];

@@ -1,6 +1,6 @@
 import {Backup} from 'domain/backup/backupFormat';
 import {logger} from 'logging/logger';
-import {api} from 'store/api';
+import {api, SHARED_TAG_TYPES} from 'store/api';
 import {reportBackupImported} from 'store/appEvents';
 import {requestMissingPermissions} from 'store/backup/backupPermissions';
 import {restoreBackup} from 'store/backup/restoreBackup';
@@ -19,7 +19,7 @@ export const importBackup =
     await requestMissingPermissions(services, backup).catch((error: unknown) =>
       logger.warn(`Cannot request permissions: ${String(error)}`),
     );
-    dispatch(api.util.invalidateTags(['Dashboard', 'Forecast', 'Location', 'Settings']));
+    dispatch(api.util.invalidateTags([...SHARED_TAG_TYPES]));
     dispatch(reportBackupImported());
     // The backup's current location is where the exporting phone was.
     void dispatch(currentLocationApi.endpoints.updateCurrentLocation.initiate(undefined, {track: false}));

@@ -8,6 +8,7 @@ import {decodeBackupFile, validateBackupSize} from 'domain/backup/backupFile';
 import {Backup} from 'domain/backup/backupFormat';
 import {BackupPreview, createBackupPreview, DeviceState} from 'domain/backup/backupPreview';
 import {parseBackup} from 'domain/backup/parseBackup';
+import {requiresKeys} from 'domain/stations/kinds';
 import {Services} from 'services';
 import {listPermissionsWithStatus} from 'store/backup/backupPermissions';
 import {findSavedStation} from 'store/backup/restoreBackup';
@@ -22,7 +23,7 @@ export interface PickedBackup {
 const listStationsWithoutKeys = async ({database, secureStorage}: Services, backup: Backup): Promise<Backup['stations']> => {
   const savedStations = await listStations(database);
   return filterAsync(backup.stations, async station => {
-    if (station.kind === 'local' || backup.stationKeys.some(({stationId}) => stationId === station.id)) {
+    if (!requiresKeys(station.kind) || backup.stationKeys.some(({stationId}) => stationId === station.id)) {
       return false;
     }
     const savedStation = findSavedStation(savedStations, station);
