@@ -1,4 +1,3 @@
-import {getDashboard} from 'database/dashboardRepository';
 import {getSettings} from 'database/settingsRepository';
 import {selectPrimaryForecast} from 'domain/forecast';
 import {createWidgetTimeline, WidgetConfiguration} from 'domain/widgets/widgetTimeline';
@@ -6,18 +5,18 @@ import {Services} from 'services';
 import {api, createQueryFn} from 'store/api';
 import {readEnabledForecasts} from 'store/forecastCache';
 import {listVisibleLocations} from 'store/locationsApi';
+import {readLocationUnits} from 'store/locationUnits';
 
 /** Null while there is no location to show. */
 const readWidgetConfiguration = async (services: Services): Promise<WidgetConfiguration | null> => {
   const {database, regionSettings} = services;
-  const settings = await getSettings(database);
+  const {widgetLocationId} = await getSettings(database);
   const locations = await listVisibleLocations(services);
-  const location = locations.find(({id}) => id === settings.widgetLocationId) ?? locations[0];
+  const location = locations.find(({id}) => id === widgetLocationId) ?? locations[0];
   if (location === undefined) {
     return null;
   }
-  const dashboard = await getDashboard(database, location.id);
-  return {location, units: dashboard.units ?? settings.units ?? regionSettings.units, uses24HourClock: regionSettings.uses24HourClock};
+  return {location, units: await readLocationUnits(services, location.id), uses24HourClock: regionSettings.uses24HourClock};
 };
 
 /** The background task's counterpart of `WidgetSync`. */

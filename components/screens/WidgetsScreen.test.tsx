@@ -96,9 +96,10 @@ describe('the open app', () => {
 });
 
 describe('a tap on a widget', () => {
+  beforeEach(() => jest.mocked(Linking.addEventListener).mockClear());
+
   const openUrl = async url => {
-    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
-    await act(() => handleUrl({url}));
+    await act(() => jest.mocked(Linking.addEventListener).mock.calls.forEach(([, handleUrl]) => handleUrl({url})));
     await waitUntilSettled();
   };
 
