@@ -4,10 +4,7 @@ pub mod parameters;
 
 use std::borrow::Cow;
 
-use grib::encoder::{
-    ComplexPackingStrategy, EncodingMethod, GpvEncoder, SimplePackingStrategy,
-    SpatialDifferencingOption, WriteGrib2PointValues,
-};
+use grib::encoder::{EncodingMethod, GpvEncoder, SimplePackingStrategy, WriteGrib2PointValues};
 use jiff::tz::Offset;
 use jiff::{SignedDuration, Timestamp};
 
@@ -16,7 +13,6 @@ use self::parameters::Parameter;
 pub const NCEP_CENTRE: u16 = 7;
 pub const ECMWF_CENTRE: u16 = 98;
 const HOUR_UNIT: u8 = 1;
-const GROUP_LOOK_AHEAD: usize = 16;
 
 /// Rows run north to south and columns west to east. Angles are in degrees.
 #[derive(Clone, Copy)]
@@ -62,17 +58,10 @@ pub enum Period {
 }
 
 #[derive(Clone, Copy)]
-pub enum Packing {
-    Simple,
-    Complex,
-}
-
-#[derive(Clone, Copy)]
 pub struct RunEncoder {
     pub centre: u16,
     pub run_at: Timestamp,
     pub grid: Grid,
-    pub packing: Packing,
 }
 
 impl RunEncoder {
@@ -181,14 +170,8 @@ impl RunEncoder {
 
     fn encode_data_sections(&self, parameter: Parameter, values: &[f64]) -> Vec<u8> {
         let precision = SimplePackingStrategy::Decimal(parameter.decimal_count);
-        let method = match self.packing {
-            Packing::Simple => EncodingMethod::SimplePacking(precision),
-            Packing::Complex => EncodingMethod::ComplexPacking(
-                precision,
-                ComplexPackingStrategy::LookAhead(GROUP_LOOK_AHEAD),
-                SpatialDifferencingOption::None,
-            ),
-        };
+        // With complex packing, grib 0.20 truncates a group length increment above 255.
+        let method = EncodingMethod::SimplePacking(precision);
         let encoder = GpvEncoder::new(Cow::Borrowed(values), method);
         let mut sections = vec![0; encoder.data_sections_len()];
         encoder

@@ -4,7 +4,7 @@ use std::fs;
 use std::io::Cursor;
 
 use clearspell_grib_writer::parameters::Parameter;
-use clearspell_grib_writer::{Grid, NCEP_CENTRE, Packing, Period, RunEncoder};
+use clearspell_grib_writer::{Grid, NCEP_CENTRE, Period, RunEncoder};
 use clearspell_server::jobs::{JobRunner, create_jobs};
 use itertools::iproduct;
 use serde_json::Value;
@@ -35,7 +35,6 @@ pub fn encode_run(fields: &[FieldDefinition]) -> Vec<u8> {
         centre: NCEP_CENTRE,
         run_at: "2025-12-31T21:00:00Z".parse().unwrap(),
         grid: Grid::global(5.0),
-        packing: Packing::Simple,
     };
     iproduct!([0, 6], fields)
         .flat_map(|(step, &(parameter, compute_value))| {

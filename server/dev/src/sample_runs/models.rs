@@ -3,7 +3,7 @@
 use std::sync::LazyLock;
 
 use clearspell_grib_writer::parameters::{self, Parameter};
-use clearspell_grib_writer::{ECMWF_CENTRE, Grid, NCEP_CENTRE, Packing, Period, RunEncoder};
+use clearspell_grib_writer::{ECMWF_CENTRE, Grid, NCEP_CENTRE, Period, RunEncoder};
 use clearspell_server::coordinates::Position;
 use clearspell_server::geocoder::find_time_zone_name;
 use jiff::{SignedDuration, Timestamp};
@@ -111,7 +111,6 @@ impl SampleModel {
             centre: self.centre,
             run_at,
             grid: GRID,
-            packing: Packing::Simple,
         };
         let steps = (0..=last_step / self.step_hours)
             .into_par_iter()

@@ -1,5 +1,5 @@
 use clearspell_grib_writer::parameters::{Parameter, TEMPERATURE};
-use clearspell_grib_writer::{Grid, NCEP_CENTRE, Packing, Period, RunEncoder};
+use clearspell_grib_writer::{Grid, NCEP_CENTRE, Period, RunEncoder};
 
 pub const ZERO_CELSIUS_IN_KELVIN: f64 = 273.15;
 /// The temperature at 850 hPa, which no forecast uses.
@@ -18,7 +18,6 @@ impl RunBuilder {
                 centre: NCEP_CENTRE,
                 run_at: run_at.parse().unwrap(),
                 grid: create_grid(38.75, -9.25),
-                packing: Packing::Simple,
             },
             content: Vec::new(),
         }

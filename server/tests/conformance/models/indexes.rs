@@ -4,7 +4,7 @@ use std::fs;
 use std::ops::RangeInclusive;
 
 use clearspell_grib_writer::parameters::TEMPERATURE;
-use clearspell_grib_writer::{Grid, NCEP_CENTRE, Packing, Period, RunEncoder};
+use clearspell_grib_writer::{Grid, NCEP_CENTRE, Period, RunEncoder};
 use clearspell_server::forecast::Variable;
 use clearspell_server::state::AppState;
 use itertools::Itertools;
@@ -121,7 +121,6 @@ fn encode_padded_message(run_at: Timestamp, length: usize) -> Vec<u8> {
         centre: NCEP_CENTRE,
         run_at,
         grid: Grid::global(180.0),
-        packing: Packing::Simple,
     };
     let mut message = encoder.encode_message(TEMPERATURE, Period::Instant(0), &[280.0; 4]);
     let section_length = length - message.len();
