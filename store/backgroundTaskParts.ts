@@ -15,7 +15,7 @@ export interface BackgroundTaskPart {
 }
 
 /** The steps after the refresh read the cache, so they are still useful when it fails. */
-const FORECAST_STEPS = [refreshStaleForecasts, syncWindowNotifications, rewriteWidgets];
+const FORECAST_STEPS = [refreshStaleForecasts, rewriteWidgets, syncWindowNotifications];
 
 /** The parts run concurrently, so steps that depend on each other belong in one part. */
 export const BACKGROUND_TASK_PARTS: BackgroundTaskPart[] = [
