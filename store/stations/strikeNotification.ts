@@ -28,7 +28,6 @@ export const notifyOfNewStrike = async (
   if (lightningKm === null || Math.round(strike.distanceKm) > lightningKm) {
     return;
   }
-  const units = await readLocationUnits(services, location.id);
   const distanceText = formatDistanceKm(strike.distanceKm, await readLocationUnits(services, location.id));
   const timeText = createTimeFormatter(location.timezone, regionSettings.uses24HourClock).formatTime(strike.time);
   await showLightningNotification(
