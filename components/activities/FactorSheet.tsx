@@ -1,3 +1,4 @@
+import {Tag} from 'components/content/Tag';
 import {FC, PropsWithChildren, useCallback} from 'react';
 
 import {ActivityDetailList} from 'components/activities/ActivityDetailList';
@@ -22,7 +23,7 @@ import {findNextWindow} from 'domain/activities/plan';
 import {ResolvedSelection} from 'domain/activities/planSelection';
 import {computeProviderAgreement} from 'domain/activities/providerAgreement';
 import {listWindowLabels} from 'domain/activities/windowLabels';
-import {getHoursRange} from 'domain/activities/windows';
+import {findBestRange, getHoursRange} from 'domain/activities/windows';
 import {formatPlanDay, formatPlanRange} from 'domain/activities/windowText';
 import {Instant} from 'domain/time/instant';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
@@ -44,21 +45,22 @@ interface SelectionViewProps extends PlanViewProps {
 
 const ScoreExplanation: FC<SelectionViewProps> = ({plan, alternatives, selection}) => {
   const units = useUnits();
+  const {formatTimeRange} = useTimeFormatter(plan.inputs.location.timezone);
   const {hours} = selection;
   const factors = listFactors(hours, plan.rules);
   const labels = listWindowLabels({hours, factors}, plan);
+  const bestRange = findBestRange({activityId: plan.activity.id, hours}, plan.inputs.now);
   const agreement = selection.kind === 'window' && computeProviderAgreement(selection.window, alternatives);
 
   return (
     <>
-      <ExplanationBox {...explainFactors(factors, units)}>
-        {agreement && <AgreementLabel agreement={agreement} />}
-        {labels.length > 0 && (
-          <Row gap={4} wrap>
-            <WindowTags labels={labels} />
-          </Row>
-        )}
-      </ExplanationBox>
+      {(bestRange !== undefined || labels.length > 0) && (
+        <Row gap={4} wrap>
+          {bestRange && <Tag label={`Best ${formatTimeRange(bestRange)}`} />}
+          <WindowTags labels={labels} />
+        </Row>
+      )}
+      <ExplanationBox {...explainFactors(factors, units)}>{agreement && <AgreementLabel agreement={agreement} />}</ExplanationBox>
       {selection.kind === 'window' && selection.window.end > plan.inputs.now && <WindowActions plan={plan} window={selection.window} />}
       <ActivityDetailList plan={plan} hours={hours} />
       <FactorList factors={factors} />

@@ -11,7 +11,7 @@ import {findNoWindowCause} from 'domain/activities/noWindowCause';
 import {ActivityPlan, findBestWindow} from 'domain/activities/plan';
 import {ActivityWindow} from 'domain/activities/windows';
 import {summarizeWindow} from 'domain/activities/windowText';
-import {Location} from 'domain/location';
+import {getLocationTitle, Location} from 'domain/location';
 import {LocalDate} from 'domain/time/localDate';
 import {MISSING_VALUE_TEXT, Units} from 'domain/units';
 import {useActivityPlan} from 'hooks/useActivityPlan';
@@ -57,7 +57,7 @@ export const RankedLocationRow: FC<RankedLocationRowProps> = ({location, activit
           {window ? rank : MISSING_VALUE_TEXT}
         </Text>
         <Column flex={1}>
-          <Text variant="title">{location.nearestTown ?? location.name}</Text>
+          <Text variant="title">{getLocationTitle(location)}</Text>
           {window && <WindowTitle plan={plan} window={window} />}
           <Text variant="footnote" color="textSecondary">
             {plan ? describeDay(plan, date, units) : statusText}

@@ -67,7 +67,7 @@ describe('the week', () => {
 
 describe('the factor sheet', () => {
   it.each([
-    ['a window', 'Run', clearMorning, /Wed 07:00–10:00/, 'Temperature, 15°, Pass'],
+    ['a window', 'Run', clearMorning, /Wed 07:00–10:00.*agree/, 'Temperature, 15°, Pass'],
     ['an hour', 'Run', clearMorning, /^Today at 16:00/, 'Rain chance, 90%, Fail'],
     ['a day without a window', 'Cycle', gustsAllDay, /3 Jun/, 'Wind, 32 km/h, Limit'],
   ])('lists the factors of %s', async (_, activityName, scenario, buttonName, expectedLabel) => {
@@ -191,7 +191,7 @@ describe('the Best times card', () => {
     await services.database.runStatement(`UPDATE card SET options = '{"activityId":"cycle"}' WHERE type = 'activity'`);
     await restartApp(services);
 
-    await pressButton(/Tomorrow 07:00–10:00/);
+    await pressButton(/Tomorrow 07:00–10:00.*agree/);
 
     expect(screen.getByText('From NW, up to 8 km/h')).toBeOnTheScreen();
   });

@@ -218,9 +218,19 @@ describe('findBestRange', () => {
   it('skips hours that have ended', () => {
     expect(formatBestRange({now: '2025-06-02T14:20+01:00'})).toBe('14:00–16:00');
   });
+
+  it('skips an hour that is more than half over', () => {
+    expect(formatBestRange({now: '2025-06-02T14:40+01:00'})).toBe('15:00–17:00');
+  });
 });
 
 describe('selecting a window', () => {
+  it('takes one that is about to end only if there is no other', () => {
+    const plan = createTestPlan('run', {now: '2025-06-02T21:45+01:00'});
+
+    expect([findBestWindow(plan).date, findBestWindow(plan, '2025-06-02').date]).toEqual(['2025-06-03', '2025-06-02']);
+  });
+
   const now = '2025-06-02T12:00Z';
 
   it('never selects one that has ended', () => {

@@ -99,11 +99,16 @@ export const listPlanHours = ({days}: ActivityPlan): ScoredHour[] => days.flatMa
 /** The windows that have not ended. */
 export const listRemainingWindows = ({windows, inputs}: ActivityPlan): ActivityWindow[] => windows.filter(({end}) => end > inputs.now);
 
-/** The best remaining window of `date`, or of the whole week. */
-export const findBestWindow = (plan: ActivityPlan, date?: LocalDate): ActivityWindow | undefined =>
-  listRemainingWindows(plan)
+export const hasMinDurationLeft = ({end}: ActivityWindow, {activity, inputs}: ActivityPlan): boolean =>
+  end - inputs.now >= activity.minWindowHours * HOUR_MS;
+
+/** The best remaining window of `date`, or of the whole week. One that is about to end counts only if there is no other. */
+export const findBestWindow = (plan: ActivityPlan, date?: LocalDate): ActivityWindow | undefined => {
+  const windows = listRemainingWindows(plan)
     .filter(window => date === undefined || window.date === date)
-    .sort(compareWindows)[0];
+    .sort(compareWindows);
+  return windows.find(window => hasMinDurationLeft(window, plan)) ?? windows[0];
+};
 
 /** The first remaining window that starts after `time`. By default, that can be one in progress. */
 export const findNextWindow = (plan: ActivityPlan, time: Instant = -Infinity): ActivityWindow | undefined =>

@@ -1,7 +1,7 @@
 import {maxBy, sortBy, sumBy} from 'es-toolkit';
 
 import {Factor, findLimitingFactor, listFactors} from 'domain/activities/factors';
-import {ActivityPlan, listRemainingWindows} from 'domain/activities/plan';
+import {ActivityPlan, hasMinDurationLeft, listRemainingWindows} from 'domain/activities/plan';
 import {isForecastRule, isHazardRule} from 'domain/activities/rule';
 import {MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {ActivityWindow} from 'domain/activities/windows';
@@ -75,9 +75,9 @@ const findInvalidationCause = (range: TimeRange, {activity, inputs: {hours, now}
 };
 
 /** The closest in time of the windows that have at least the minimum duration left. */
-const findAlternative = (range: TimeRange, {activity, inputs, windows}: ActivityPlan): ActivityWindow | undefined =>
+const findAlternative = (range: TimeRange, plan: ActivityPlan): ActivityWindow | undefined =>
   sortBy(
-    windows.filter(({end}) => end - inputs.now >= activity.minWindowHours * HOUR_MS),
+    plan.windows.filter(window => hasMinDurationLeft(window, plan)),
     [window => -computeOverlapMs(window, range), ({score}) => -score],
   )[0];
 

@@ -6,7 +6,7 @@ import {formatDatedRange, summarizeWindow, WindowTextContext} from 'domain/activ
 import {Instant} from 'domain/time/instant';
 import {TimeFormatter} from 'domain/time/timeFormatter';
 
-const UNCONFIRMED_TEXT = "The latest forecast doesn't confirm it, so check before you go.";
+const UNCONFIRMED_TEXT = "We can't confirm this window now, so check before you go.";
 
 /** "Run window is off: too gusty" */
 export const formatInvalidationTitle = (subject: string, {cause}: Invalidation): string =>

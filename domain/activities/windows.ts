@@ -6,7 +6,7 @@ import {Factor} from 'domain/activities/factors';
 import {roundScore, ScoredHour} from 'domain/activities/hourScore';
 import {MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {SUNRISE_ALTITUDE} from 'domain/astronomy/sunAltitude';
-import {Instant, TimeRange} from 'domain/time/instant';
+import {HOUR_MS, Instant, TimeRange} from 'domain/time/instant';
 import {LocalDate} from 'domain/time/localDate';
 
 const MAX_UNSPLIT_HOUR_COUNT = 24;
@@ -58,13 +58,13 @@ export const findWindowSequences = (hours: ScoredHour[], dayBoundaries: Instant[
 
 export const isLongWindow = (hours: ScoredHour[]): boolean => hours.length > MAX_SHORT_WINDOW_HOUR_COUNT;
 
-/** The best two hours of a long window that have not ended. */
+/** The best two hours of a long window, of those that are at most half over. */
 export const findBestRange = ({activityId, hours}: Pick<ActivityWindow, 'activityId' | 'hours'>, now: Instant): TimeRange | undefined => {
   if (!isLongWindow(hours)) {
     return undefined;
   }
   const candidates = windowed(
-    hours.filter(({end}) => end > now),
+    hours.filter(({end}) => end - now >= HOUR_MS / 2),
     BEST_RANGE_HOUR_COUNT,
   );
   const daylightCandidates = candidates.filter(candidate => candidate.every(({inputs}) => inputs.sunAltitudeMin >= SUNRISE_ALTITUDE));

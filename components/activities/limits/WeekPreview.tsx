@@ -1,3 +1,4 @@
+import {getLocationTitle} from 'domain/location';
 import {sumBy} from 'es-toolkit';
 import {FC, useState} from 'react';
 
@@ -33,7 +34,7 @@ export const WeekPreview: FC<WeekPreviewProps> = ({plan}) => {
           {`${formatWindowCount(windows.length)} this week`}
         </Text>
         <Text variant="footnote" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {`in ${location.nearestTown ?? location.name}`}
+          {`in ${getLocationTitle(location)}`}
         </Text>
       </Row>
       <DayChips role="radio" days={days} selectedIndexes={[dayIndex]} onPress={setDayIndex} />
