@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {App} from 'App';
 import {DevEnvironment} from 'dev/createDevEnvironment';
+import {createDevDatabase} from 'dev/environment/serviceDecorators';
 import {applySelections} from 'dev/environment/serviceSwitches';
 import {DeveloperMenu} from 'dev/menu/DeveloperMenu';
 import {ServicesContext} from 'hooks/useServices';
@@ -14,7 +15,10 @@ interface DevAppProps {
 export const DevApp: FC<DevAppProps> = ({environment}) => {
   const {devStore, baseServices} = use(environment);
   const state = useSyncExternalStore(devStore.subscribe, devStore.getState);
-  const services = useMemo(() => applySelections(baseServices, state.selections), [baseServices, state.selections]);
+  const services = useMemo(() => {
+    const database = createDevDatabase(baseServices.database, devStore, state.selections);
+    return applySelections({...baseServices, database}, state.selections);
+  }, [baseServices, devStore, state.selections]);
   const [restartCount, restartApp] = useReducer((count: number) => count + 1, 0);
 
   return (

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {listCachedForecasts, saveCachedForecast} from 'database/forecastCacheRepository';
 import {isSampleWeather, openDevStore} from 'dev/environment/devStore';
 import {syncServerStatus} from 'dev/environment/serverStatus';
-import {createDevClient, createDevClock, createDevConnectivity} from 'dev/environment/serviceDecorators';
+import {createDevClient, createDevClock, createDevConnectivity, createDevDatabase} from 'dev/environment/serviceDecorators';
 import {applySelections} from 'dev/environment/serviceSwitches';
 import {createFakeClock} from 'dev/fakes/fakeClock';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
@@ -50,6 +50,15 @@ describe('the weather cache', () => {
     await syncServerStatus(CLIENTS[nextKind], await openDevStore(services.database));
 
     expect(await countCachedForecasts()).toBe(expectedCount);
+  });
+
+  it('cannot be written by the services of the previous scenario', async () => {
+    const {services, devStore} = await createEnvironment();
+    const database = createDevDatabase(services.database, devStore, {});
+
+    await devStore.updateState({selections: {Forecast: 'Gusts all day'}});
+
+    await expect(database.runTransaction(async () => null)).rejects.toThrow('has replaced these services');
   });
 
   it('is cleared when a scenario is deselected', async () => {

@@ -1,10 +1,12 @@
-import {delay} from 'es-toolkit';
+import {delay, invariant, isEqual} from 'es-toolkit';
 
 import {DevState, DevStore} from 'dev/environment/devStore';
 import {syncServerStatus} from 'dev/environment/serverStatus';
+import {listSampleSelections, Selections} from 'dev/environment/serviceSwitches';
 import {REQUEST_TIMEOUT_MS, ServerClient} from 'network/serverClient';
 import {Clock} from 'services/Clock';
 import {Connectivity} from 'services/Connectivity';
+import {Database} from 'services/Database';
 import {ServiceError} from 'services/ServiceError';
 
 const SLOW_RESPONSE_DELAY_MS = 3000;
@@ -27,6 +29,17 @@ export const createDevClient = (client: ServerClient, devStore: DevStore): Serve
     await syncServerStatus(client, devStore);
     return client.sendRequest(request, responseSchema);
   },
+});
+
+/** Rejects transactions once the weather sources differ from `selections`, so that a request in flight cannot refill the cleared cache. */
+export const createDevDatabase = (database: Database, devStore: DevStore, selections: Selections): Database => ({
+  ...database,
+  runTransaction: operation =>
+    database.runTransaction(transaction => {
+      const isCurrent = isEqual(listSampleSelections(selections), listSampleSelections(devStore.getState().selections));
+      invariant(isCurrent, 'The developer menu has replaced these services');
+      return operation(transaction);
+    }),
 });
 
 type Subscribe = DevStore['subscribe'];
