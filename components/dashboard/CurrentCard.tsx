@@ -8,6 +8,7 @@ import {formatCompassDirection} from 'domain/compass';
 import {DetailVariable} from 'domain/detailVariable';
 import {getLocalDate} from 'domain/time/localDate';
 import {formatQuantity, Quantity} from 'domain/units';
+import {listUpcomingDays} from 'domain/upcomingDays';
 import {useCurrentWeather} from 'hooks/useCurrentWeather';
 import {useFontScale} from 'hooks/useFontScale';
 import {useNow} from 'hooks/useNow';
@@ -44,10 +45,12 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
   const units = useUnits();
   const openDetail = useOpenDetail('temperature');
   const {hour, temp, condition} = useCurrentWeather(location, forecast);
-  const today = getLocalDate(useNow(), location.timezone);
-  const day = forecast.daily.find(({date}) => date === today);
+  const now = useNow();
+  const today = getLocalDate(now, location.timezone);
+  const day = listUpcomingDays(forecast, now, location.timezone).find(({date}) => date === today);
   const windDir = hour?.windDir ?? null;
   const formatTemp = (value: number | null = null): string => formatQuantity(value, 'temp', units);
+  const extremesText = `High\u00A0${formatTemp(day?.tempMax)} · Low\u00A0${formatTemp(day?.tempMin)}`;
 
   return (
     <Column>
@@ -57,7 +60,7 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
         </Text>
         <Text>
           {condition && <Text weight="bold">{`${condition.label} · `}</Text>}
-          {`High\u00A0${formatTemp(day?.tempMax)} · Low\u00A0${formatTemp(day?.tempMin)}`}
+          {day?.isPartial ? `Rest of today: ${extremesText.toLowerCase()}` : extremesText}
         </Text>
       </Touchable>
       <Row justify="space-between" wrap style={{columnGap: 4, marginTop: 4}}>

@@ -81,6 +81,21 @@ describe('an old cache', () => {
   });
 });
 
+it('shows the high and low of the remaining hours when the forecast starts during today', async () => {
+  const services = createTestServices();
+  const {getForecast} = services.forecastSource;
+  services.forecastSource.setScenario(({localHour}) => ({temp: localHour}));
+  services.forecastSource.getForecast = async request => {
+    const forecast = await getForecast(request);
+    return {...forecast, hourly: forecast.hourly.filter(({time}) => time >= Date.parse('2026-06-01T03:00Z'))};
+  };
+
+  await renderAppWithTowns([TOWNS.lisbon], services);
+
+  expect(screen.getByText(/Rest of today: high 23° · low 6°/)).toBeVisible();
+  expect(screen.getByLabelText(/^Rest of today: .*low 6°, high 23°/)).toBeVisible();
+});
+
 it('shows -0.4 °C as 0°', async () => {
   await renderDashboard({scenario: () => ({temp: -0.4, apparentTemp: -0.4})});
 
