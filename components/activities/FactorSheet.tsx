@@ -1,4 +1,3 @@
-import {Tag} from 'components/content/Tag';
 import {FC, PropsWithChildren, useCallback} from 'react';
 
 import {ActivityDetailList} from 'components/activities/ActivityDetailList';
@@ -13,6 +12,7 @@ import {WindowTags} from 'components/activities/WindowTags';
 import {Button} from 'components/content/Button';
 import {Disclaimer} from 'components/content/Disclaimer';
 import {Sheet} from 'components/content/Sheet';
+import {Tag} from 'components/content/Tag';
 import {Column, Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {ACTIVITY_NAMES} from 'domain/activities/activityId';

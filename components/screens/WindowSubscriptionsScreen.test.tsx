@@ -6,6 +6,7 @@ import {saveLocation} from 'dev/fakes/fakeServices';
 import {HOUR_MS} from 'domain/time/instant';
 import {openActivity, renderAppWithScenario} from 'tests/support/activityActions';
 import {resumeApp} from 'tests/support/dashboardActions';
+import {openMoreRow} from 'tests/support/moreTab';
 import {advanceClock, pressButton, restartApp} from 'tests/support/renderApp';
 
 const openRun = async () => {
@@ -81,6 +82,23 @@ it('shows the cause of an invalidation on the Activities tab', async () => {
   await advanceClock(services, HOUR_MS);
 
   expect(screen.getByRole('button', {name: /Run · Lisbon.*07:00–10:00.*Rain too likely/})).toBeVisible();
+});
+
+it('schedules the reminder of a window that a backup restores', async () => {
+  const services = await openRun();
+  await subscribeToTomorrow();
+  await openMoreRow(/Backup/);
+  await pressButton('Export a backup');
+  await pressButton('Back');
+  await openActivity('Run');
+  await pressButton('Unfollow Tomorrow 07:00–10:00');
+  await pressButton('Follow Wed 07:00–10:00');
+
+  await openMoreRow(/Backup/);
+  await pressButton('Restore a backup');
+  await pressButton('Replace my data');
+
+  expect(listReminderTimes(services)).toEqual(['2026-06-02T05:30:00.000Z']);
 });
 
 describe('sharing', () => {

@@ -1,4 +1,3 @@
-import {getLocationTitle} from 'domain/location';
 import {sumBy} from 'es-toolkit';
 import {FC, useState} from 'react';
 
@@ -9,6 +8,7 @@ import {Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {ActivityPlan, listRemainingWindows} from 'domain/activities/plan';
 import {formatShortPlanDay, formatWindowCount} from 'domain/activities/windowText';
+import {getLocationTitle} from 'domain/location';
 
 /** The preview is pinned, so larger text would leave no room for the form. */
 const MAX_FONT_SCALE = 1.2;
