@@ -38,5 +38,5 @@ it('check 11: importing a backup returns the deleted locations and their cards, 
   expect(listReorderableItems()).toEqual(['Lisbon', 'Porto', 'Tromsø']);
   await pressButton('Options for Tromsø');
   await pressByRole('menuitem', 'Edit dashboard');
-  expect(listReorderableItems()).toEqual(['Current weather', 'Summary', 'Best times', 'Astronomy', 'Daily']);
+  expect(listReorderableItems()).toEqual(['Current weather', 'Summary', 'Alerts', 'Best times', 'Astronomy', 'Daily']);
 });
