@@ -52,6 +52,11 @@ export const DATA_CREDITS: Record<string, DataCredit[]> = {
   'Alert and hazard data': [
     {title: 'US National Weather Service', description: 'Warnings', url: 'https://www.weather.gov'},
     {title: 'MeteoAlarm (EUMETNET)', description: "Warnings from Europe's national weather services", url: 'https://meteoalarm.org'},
+    {
+      title: 'Eurostat',
+      description: 'Outlines of European warning regions, © EuroGeographics',
+      url: 'https://ec.europa.eu/eurostat/web/gisco',
+    },
     {title: 'Alert Ready', description: 'Warnings from Environment and Climate Change Canada', url: 'https://www.alertready.ca'},
     {title: 'Other national weather services', description: 'Warnings, each shown with its issuer', url: 'https://severeweather.wmo.int'},
     {title: 'GDACS', description: 'Storms, floods and other disasters', url: 'https://www.gdacs.org'},
