@@ -4,6 +4,7 @@
     reason = "a failed set-up step should fail its test"
 )]
 
+mod hazards;
 mod models;
 mod radar;
 mod support;
