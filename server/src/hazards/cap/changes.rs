@@ -167,13 +167,25 @@ impl Poll {
     }
 
     /// One chain can warn of several phenomena, each of which is an event of its own.
-    fn create_identity(&self, ListedAlert { message, alert, .. }: ListedAlert) -> AlertIdentity {
+    fn create_identity(&self, listed: ListedAlert) -> AlertIdentity {
+        let ListedAlert { message, alert, .. } = listed;
+        let episode_number = self
+            .log
+            .get_episode(message.key, listed.alert_index)
+            .map_or(0, |episode| episode.number);
         let unclassified_name = (alert.event_type == EventType::Other).then_some(&alert.event_name);
         let chain_ids = self.log.get_chain_ids(message).iter();
         AlertIdentity {
             message_key: message.key,
             event_ids: chain_ids
-                .map(|chain_id| compute_key(&(chain_id, alert.event_type, unclassified_name)))
+                .map(|chain_id| {
+                    compute_key(&(
+                        chain_id,
+                        alert.event_type,
+                        unclassified_name,
+                        episode_number,
+                    ))
+                })
                 .collect(),
             escalation_level: alert.escalation_level(),
             expires_at: alert.expires_at,

@@ -9,10 +9,11 @@ use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
 use sqlx::{MySqlConnection, QueryBuilder};
 
+use super::alert::Alert;
+use super::episode::Episode;
 use super::message::CapMessage;
 use crate::database::INSERT_BATCH_SIZE;
 use crate::feeds::compute_key;
-use crate::hazards::EventType;
 
 /// A message that follows the end of its predecessor by more than this starts a new event.
 const CONTINUATION_PERIOD: SignedDuration = SignedDuration::from_mins(15);
@@ -27,7 +28,7 @@ struct MessageRecord {
     /// Identifies the first message of each chain that leads to this one.
     chain_ids: Vec<i64>,
     /// One for each alert of the message.
-    event_types: Vec<EventType>,
+    episodes: Vec<Episode>,
     /// `None` for a message that only ends others.
     in_force_until: Option<Timestamp>,
     /// Versions sent up to this time are replaced. Some producers use an identifier again later.
@@ -87,10 +88,10 @@ impl MessageLog {
         &self.records[&message.key].chain_ids
     }
 
-    pub fn get_event_type(&self, message_key: i64, alert_index: usize) -> Option<EventType> {
+    pub fn get_episode(&self, message_key: i64, alert_index: usize) -> Option<Episode> {
         self.records
             .get(&message_key)?
-            .event_types
+            .episodes
             .get(alert_index)
             .copied()
     }
@@ -121,7 +122,7 @@ impl MessageLog {
             .records
             .values()
             .filter(|record| record.fingerprint == fingerprint);
-        let mut chain_ids: Vec<i64> = list_related_keys(message)
+        let predecessors: Vec<&MessageRecord> = list_related_keys(message)
             .filter_map(|key| self.records.get(&key))
             .chain(reissued_records)
             .filter(|record| {
@@ -129,6 +130,9 @@ impl MessageLog {
                     .in_force_until
                     .is_some_and(|end| message.sent.duration_since(end) <= CONTINUATION_PERIOD)
             })
+            .collect();
+        let mut chain_ids: Vec<i64> = predecessors
+            .iter()
             .flat_map(|record| record.chain_ids.iter().copied())
             .unique()
             .take(MAX_CHAIN_ID_COUNT)
@@ -140,11 +144,7 @@ impl MessageLog {
             sent: Some(message.sent),
             fingerprint,
             chain_ids,
-            event_types: message
-                .alerts
-                .iter()
-                .map(|alert| alert.event_type)
-                .collect(),
+            episodes: create_episodes(message, &predecessors),
             in_force_until: message.expires_at(),
             superseded_at: self
                 .records
@@ -209,6 +209,28 @@ impl MessageLog {
         }
         Ok(())
     }
+}
+
+fn create_episodes(message: &CapMessage, predecessors: &[&MessageRecord]) -> Vec<Episode> {
+    let create_episode = |alert: &Alert| {
+        let severity = message
+            .alerts
+            .iter()
+            .filter(|other| other.event_type == alert.event_type)
+            .fold(alert.severity, |severity, other| {
+                severity.max(other.severity)
+            });
+        // Some producers reference every earlier version, not only the one in force.
+        let earlier_episodes = predecessors.iter().flat_map(|record| {
+            let was_in_force = record.superseded_at.is_none_or(|time| time >= message.sent);
+            record
+                .episodes
+                .iter()
+                .map(move |&episode| (episode, was_in_force))
+        });
+        Episode::new(alert.event_type, severity, earlier_episodes)
+    };
+    message.alerts.iter().map(create_episode).collect()
 }
 
 fn list_related_keys(message: &CapMessage) -> impl Iterator<Item = i64> {

@@ -5,6 +5,7 @@
 
 mod alert;
 mod changes;
+mod episode;
 mod index;
 mod job;
 mod message;

@@ -31,7 +31,9 @@ pub async fn find_successor(state: &AppState, id: &str) -> sqlx::Result<Option<H
             store::list_message_rows(&mut connection, &feed_id, &later_keys, state.clock.now())
                 .await?;
         let records: Vec<HazardRecord> = rows.into_iter().map(HazardRow::parse).try_collect()?;
-        let event_type = log.get_event_type(message_key, alert_index);
+        let event_type = log
+            .get_episode(message_key, alert_index)
+            .map(|episode| episode.event_type);
         successors.extend(
             records
                 .into_iter()

@@ -93,6 +93,25 @@ async fn only_a_rise_in_severity_notifies_again(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn rise_after_a_downgrade_notifies_once_more(pool: MySqlPool) {
+    let mut references = "agency,a,".to_owned();
+    let updates =
+        [(1, "Severe"), (2, "Minor"), (3, "Severe"), (4, "Severe")].map(|(hour, severity)| {
+            let update = create_extension(&hour.to_string(), "a")
+                .with("references", &references)
+                .with("sent", &format!("2026-01-01T0{hour}:00:00Z"))
+                .with("severity", severity);
+            references += &format!(" agency,{hour},");
+            update
+        });
+
+    assert_eq!(
+        receive_titles_after(pool, &updates).await,
+        ["Warning 1", "Warning 3"]
+    );
+}
+
+#[sqlx::test]
 async fn watch_that_becomes_a_warning_notifies_again(pool: MySqlPool) {
     let watch = create_extension("b", "a")
         .with("severity", "Severe")
