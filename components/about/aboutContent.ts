@@ -81,5 +81,6 @@ export const DATA_CREDITS: Record<string, DataCredit[]> = {
         'Clearspell modifies this data: it resamples it and derives values such as rain chance, UV and nowcasts. Which sources are used depends on the server and the place. None of them endorses Clearspell.',
       url: 'https://creativecommons.org/licenses/by/4.0/',
     },
+    {title: 'ical.js', description: 'Calendar files, MPL 2.0', url: 'https://github.com/kewisch/ical.js'},
   ],
 };
