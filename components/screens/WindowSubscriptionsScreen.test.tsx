@@ -2,8 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
+import {createHazard} from 'dev/fakes/fakeHazardSource';
 import {saveLocation} from 'dev/fakes/fakeServices';
-import {HOUR_MS} from 'domain/time/instant';
+import {HOUR_MS, MINUTE_MS} from 'domain/time/instant';
 import {openActivity, renderAppWithScenario} from 'tests/support/activityActions';
 import {resumeApp} from 'tests/support/dashboardActions';
 import {openMoreRow} from 'tests/support/moreTab';
@@ -72,6 +73,26 @@ it('checks a followed window while another location is shown', async () => {
   await advanceClock(services, HOUR_MS);
 
   expect(services.notifier.shownNotifications).toMatchObject([{body: expect.stringMatching(/^Lisbon/)}]);
+});
+
+it('notifies when a severe alert covers a followed window', async () => {
+  const services = await openRun();
+  await subscribeToTomorrow();
+
+  services.hazardSource.updateFeeds({hazards: [createHazard({end: Date.parse('2026-06-02T12:00Z')})]});
+  await advanceClock(services, 10 * MINUTE_MS);
+
+  expect(services.notifier.shownNotifications).toMatchObject([{title: 'Run window is off: official alert'}]);
+});
+
+it('reminds of a window from 05:00 on the evening before', async () => {
+  const services = await renderAppWithScenario(FORECAST_SCENARIOS.clearAndCalm);
+  await openActivity('Run');
+  await pressButton('Follow Tomorrow 05:00–22:00');
+
+  await advanceClock(services, 14 * HOUR_MS);
+
+  expect(services.notifier.shownNotifications).toMatchObject([{title: 'Run window tomorrow from 05:00'}]);
 });
 
 it('shows the cause of an invalidation on the Activities tab', async () => {

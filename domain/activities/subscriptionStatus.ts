@@ -10,7 +10,7 @@ import {Forecast, isModelRunOutdated} from 'domain/forecast';
 import {HOUR_MS, Instant, TimeRange} from 'domain/time/instant';
 
 /** The margin keeps a score that moves around the window threshold from causing a notification. */
-const MIN_USABLE_SCORE = MIN_WINDOW_SCORE - 10;
+const MIN_USABLE_SCORE = MIN_WINDOW_SCORE - 5;
 const MAX_UNUSABLE_FRACTION = 1 / 3;
 /** A single hour between unusable ones is not what the user subscribed to. */
 const MIN_USABLE_SEQUENCE_LENGTH = 2;
