@@ -27,7 +27,7 @@ export const WindowRow: FC<PlanViewProps & {window: ActivityWindow}> = ({plan, w
   const agreement = computeProviderAgreement(window, alternatives);
 
   return (
-    <Row gap={4}>
+    <Row style={{marginRight: -10}}>
       <Column flex={1}>
         <SelectionTarget kind="window" start={window.start} onSelect={onSelect}>
           <Row gap={12} paddingVertical={8}>

@@ -40,7 +40,7 @@ const DailyListRow: FC<DailyListRowProps> = ({row, rows, children}) => {
   return (
     <Row accessible aria-label={row.description} gap={8} paddingVertical={8} wrap>
       <Row gap={4} wrap style={{flexShrink: 1}}>
-        <Text variant="label" weight="bold" style={{minWidth: 52 * fontScale}}>
+        <Text variant="label" weight="bold" style={{width: 54 * fontScale}}>
           {row.label}
         </Text>
         <WeatherIcon weatherCode={row.day.weatherCode} />

@@ -1,6 +1,9 @@
+import {lowerFirst} from 'es-toolkit';
+
 import {ACTIVITY_NAMES} from 'domain/activities/activityId';
+import {getProblemLabel} from 'domain/activities/factorText';
 import {getSuggestedWindow, Invalidation, SubscriptionStatus} from 'domain/activities/subscriptionStatus';
-import {describeSubscriptionStatus, formatInvalidationTitle} from 'domain/activities/subscriptionText';
+import {describeSubscriptionStatus} from 'domain/activities/subscriptionText';
 import {WindowSubscription} from 'domain/activities/windowSubscription';
 import {formatDatedRange, WindowTextContext} from 'domain/activities/windowText';
 import {getLocationTitle} from 'domain/location';
@@ -26,7 +29,7 @@ const createInvalidationContent = (
   context: WindowTextContext,
 ): NotificationContent => ({
   id: getInvalidationId(subscription),
-  title: formatInvalidationTitle(`${ACTIVITY_NAMES[subscription.activityId]} window`, invalidation),
+  title: `${ACTIVITY_NAMES[subscription.activityId]} window is off: ${lowerFirst(getProblemLabel(invalidation.cause))}`,
   body: `${getLocationTitle(context.location)}, ${formatDatedRange(subscription, context)}. ${describeSubscriptionStatus(invalidation, context)}`,
 });
 

@@ -1,16 +1,10 @@
-import {lowerFirst} from 'es-toolkit';
-
-import {appendUserBound, describeFactorValue, getProblemLabel} from 'domain/activities/factorText';
-import {Invalidation, SubscriptionStatus} from 'domain/activities/subscriptionStatus';
+import {appendUserBound, describeFactorValue} from 'domain/activities/factorText';
+import {SubscriptionStatus} from 'domain/activities/subscriptionStatus';
 import {formatDatedRange, summarizeWindow, WindowTextContext} from 'domain/activities/windowText';
 import {Instant} from 'domain/time/instant';
 import {TimeFormatter} from 'domain/time/timeFormatter';
 
 const UNCONFIRMED_TEXT = "We can't confirm this window now, so check before you go.";
-
-/** "Run window is off: too gusty" */
-export const formatInvalidationTitle = (subject: string, {cause}: Invalidation): string =>
-  `${subject} is off: ${lowerFirst(getProblemLabel(cause))}`;
 
 /** "Dry, light wind, 15°.", or the cause of an invalidation and its alternative. */
 export const describeSubscriptionStatus = (status: SubscriptionStatus, context: WindowTextContext): string => {

@@ -40,23 +40,23 @@ export const SubscriptionRow: FC<SubscriptionRowProps> = ({subscription, locatio
   const handleUnsubscribe = useCallback(() => void deleteSubscription(subscription.id), [deleteSubscription, subscription.id]);
 
   return (
-    <Row gap={4}>
-      <Touchable onPress={handlePress} style={{flex: 1}}>
-        <Row gap={12} paddingVertical={8}>
-          <ScoreBadge score={window?.score ?? null} />
+    <Row align="flex-start" paddingVertical={8} style={{marginRight: -10}}>
+      <Touchable onPress={handlePress} style={{flex: 1, gap: 4}}>
+        <Row gap={12}>
+          {window && <ScoreBadge score={window.score} />}
           <Column flex={1}>
             <Text variant="footnote" color="textSecondary">{`${activityName} · ${getLocationTitle(location)}`}</Text>
             <Row wrap style={{columnGap: 6, rowGap: 2}}>
               <Text weight="bold">{rangeText}</Text>
               {status?.kind === 'invalidated' && <Tag label={getProblemLabel(status.cause)} tone="warning" />}
             </Row>
-            {status && (
-              <Text variant="footnote" color="textSecondary">
-                {compact([describeSubscriptionStatus(status, context), status.kind !== 'invalidated' && reminderText]).join(' ')}
-              </Text>
-            )}
           </Column>
         </Row>
+        {status && (
+          <Text variant="footnote" color="textSecondary">
+            {compact([describeSubscriptionStatus(status, context), status.kind !== 'invalidated' && reminderText]).join(' ')}
+          </Text>
+        )}
       </Touchable>
       <BellButton windowName={`${activityName}, ${rangeText}`} isSubscribed onPress={handleUnsubscribe} />
     </Row>
