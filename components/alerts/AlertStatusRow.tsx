@@ -29,7 +29,8 @@ interface AlertStatusRowProps {
 export const AlertStatusRow: FC<AlertStatusRowProps> = ({status, trailing, onRetry}) => {
   const {icon, color, title, advice} = STATUS_DEFINITIONS[status];
   return (
-    <Row gap={8}>
+    // The negative margin aligns the trailing button's content, not its target, with the edge.
+    <Row gap={8} style={{marginRight: -8}}>
       <Icon name={icon} size={22} color={color} />
       <Column accessible flex={1} paddingVertical={12}>
         <Text weight="bold">{title}</Text>

@@ -116,6 +116,6 @@ describe('activity windows', () => {
 
     await openActivity('Run');
 
-    expect(screen.getAllByRole('button', {name: /Today 05:00–22:00/}).at(-1)).toHaveTextContent(/Heat warning/);
+    expect(screen.getAllByRole('button', {name: /Heat warning/}).at(-1)).toHaveTextContent(/Today 05:00–22:00/);
   });
 });

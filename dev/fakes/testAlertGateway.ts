@@ -10,7 +10,7 @@ import {Services} from 'services';
 import {HazardSource} from 'services/HazardSource';
 
 const TEST_ALERT_DURATION_MS = 10 * MINUTE_MS;
-const TEST_BODY = 'Sent from the developer menu.';
+const TEST_BODY = 'This is only a test.';
 
 export type TestAlertKind = 'alert' | 'lightning';
 
