@@ -1,5 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
-import {isEqual} from 'es-toolkit';
+import {compact, isEqual, maxBy} from 'es-toolkit';
 import {useMemo} from 'react';
 
 import {hasHazardEnded, Hazard} from 'domain/hazards/hazard';
@@ -31,9 +31,11 @@ export const useHazards = (area: HazardArea | null, isActive: boolean = true): H
   usePeriodicRefresh(query, HAZARD_REFRESH_INTERVAL_MS, isActive);
 
   // The map keeps the previous view's hazards after a pan. A location must never show those of another position.
-  const report = [query.data, cachedReport].find(
-    candidate => candidate && area && (area.locationId === null || isEqual(candidate.boundingBox, area.boundingBox)),
+  const reports = compact([query.data, cachedReport]).filter(
+    candidate => area && (area.locationId === null || isEqual(candidate.boundingBox, area.boundingBox)),
   );
+  // The background task can have cached a report since the last successful request.
+  const report = query.error ? maxBy(reports, ({fetchedAt}) => fetchedAt) : reports[0];
   const hazards = useMemo(() => report?.hazards.filter(hazard => !hasHazardEnded(hazard, now)) ?? [], [report, now]);
 
   return {

@@ -26,6 +26,7 @@ export const hazardsApi = api.injectEndpoints({
       queryFn: createQueryFn(({database}, locationId) => database.runTransaction(transaction => findHazardReport(transaction, locationId))),
       // A fetch replaces the stored report without updating this result.
       keepUnusedDataFor: 0,
+      providesTags: (_report, _error, locationId) => (locationId === null ? [] : ['Location']),
     }),
     getHazard: build.query<Hazard, string>({
       queryFn: createQueryFn(({hazardSource}, id) => hazardSource.getHazard(id)),

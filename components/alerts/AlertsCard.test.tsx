@@ -1,21 +1,26 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {updateAlertChoices} from 'database/alertSubscriptionRepository';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {createHazard} from 'dev/fakes/fakeHazardSource';
+import {createPushMessage} from 'dev/fakes/fakePushGateway';
 import {FAKE_START_TIME, saveLocation} from 'dev/fakes/fakeServices';
 import {HOUR_MS, MINUTE_MS} from 'domain/time/instant';
 import {ServiceError} from 'services/ServiceError';
+import {runBackgroundTask} from 'store/backgroundTask';
 import {listWindowTexts, openActivity} from 'tests/support/activityActions';
+import {resumeApp} from 'tests/support/dashboardActions';
 import {advanceClock, pressButton, renderApp, restartApp, waitUntilSettled} from 'tests/support/renderApp';
 import {createTestServices} from 'tests/support/testServices';
 
 const ALERT_NAME = /Thunderstorms and heavy rain/;
 
 let services;
+let lisbon;
 
 beforeEach(async () => {
   services = createTestServices();
-  await saveLocation(services, TOWNS.lisbon);
+  lisbon = await saveLocation(services, TOWNS.lisbon);
 });
 
 const renderDashboard = async (feeds, cardType = 'alerts') => {
@@ -63,6 +68,23 @@ it('keeps an alert and its instructions after a restart offline', async () => {
   await pressButton(ALERT_NAME);
 
   expect(screen.getByText('Stay away from open ground.')).toBeOnTheScreen();
+});
+
+it('shows an alert that the background task cached when the app resumes offline', async () => {
+  await updateAlertChoices(services.database, lisbon.id, {official: true});
+  // The app is suspended, so only the background task receives the message.
+  jest.spyOn(services.pushGateway, 'onMessage').mockReturnValue(jest.fn());
+  await renderDashboard({});
+  await advanceClock(services, MINUTE_MS);
+  services.hazardSource.updateFeeds({hazards: [createHazard()]});
+  await services.pushGateway.sendMessage(createPushMessage({locationIds: [lisbon.id]}));
+  await runBackgroundTask(services);
+  await act(() => services.connectivity.setOnline(false));
+
+  await advanceClock(services, HOUR_MS);
+  await resumeApp();
+
+  expect(screen.getByRole('button', {name: ALERT_NAME})).toBeVisible();
 });
 
 it('removes an alert at its end', async () => {
