@@ -57,7 +57,7 @@ it('keeps a choice while the server is unreachable, and registers it at the next
   await openSettings();
   await pressByRole('switch', 'Official alerts');
   expect(getSwitch('Official alerts')).toBeChecked();
-  expect(screen.getByRole('alert', {name: /^Can't reach the server/})).toBeVisible();
+  expect(screen.getByRole('alert', {name: /^Couldn't update your alerts/})).toBeVisible();
   await screen.unmount();
   services.connectivity.setOnline(true);
 

@@ -25,8 +25,8 @@ export const AlertSettingsScreen: FC = () => {
         {hasFailed && (
           <Banner
             icon="cloud-off-outline"
-            title="Can't reach the server"
-            description="No alerts can arrive for now. Your choices are saved, and Clearspell keeps trying."
+            title="Couldn't update your alerts"
+            description="They may not arrive until the server answers. Your choices are saved, and Clearspell keeps trying."
             actionLabel="Retry"
             onAction={startSync}
           />

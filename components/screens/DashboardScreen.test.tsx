@@ -135,18 +135,19 @@ it('opens the detail screen of a pressed measurement', async () => {
   expect(screen.getByRole('radio', {name: 'Pressure'})).toBeChecked();
 });
 
-it('keeps the other cards when one throws', async () => {
+it('keeps the other cards and counts the failure when one throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const hourlyCard = jest.spyOn(CARD_DEFINITIONS.hourly, 'Component').mockImplementation(() => {
     throw new Error('injected failure');
   });
 
-  await renderDashboard();
+  const services = await renderDashboard();
   hourlyCard.mockRestore();
   consoleError.mockRestore();
 
   expect(screen.getByText("Hourly · Couldn't show this card")).toBeVisible();
   expect(screen.getByRole('heading', {name: 'Daily'})).toBeVisible();
+  expect(services.analytics.trackedEvents).toContainEqual({name: 'card_render_failed'});
 });
 
 it("reads only the selected location's forecast on a warm start", async () => {
