@@ -1,5 +1,5 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {FC} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {FC, useCallback} from 'react';
 
 import {Panel} from 'components/content/Panel';
 import {Icon} from 'components/core/Icon';
@@ -18,7 +18,9 @@ import {useNow} from 'hooks/useNow';
 import {useStationTimezone} from 'hooks/useStations';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {useUnits} from 'hooks/useUnits';
-import {useGetLightningKmQuery} from 'store/stations/stationsApi';
+import {useListAlertSettingsQuery} from 'store/alerts/alertSubscriptionsApi';
+import {RootNavigation} from 'routes';
+import {Button} from 'components/content/Button';
 
 /** Renders nothing for a station without a lightning sensor. */
 export const LightningPanel: FC<StationProps> = ({overview}) => {
@@ -26,7 +28,10 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
   const now = useNow();
   const timezone = useStationTimezone(overview);
   const timeFormatter = useTimeFormatter(timezone);
-  const alertKm = useGetLightningKmQuery(overview.location?.id ?? skipToken, {refetchOnMountOrArgChange: true}).currentData ?? null;
+  const alertSettings = useListAlertSettingsQuery().data?.find(({location}) => location.id === overview.location?.id);
+  const alertKm = alertSettings?.choices.lightningKm ?? null;
+  const navigation = useNavigation<RootNavigation>();
+  const handleOpenAlerts = useCallback(() => navigation.navigate('alertSettings'), [navigation]);
   const {reading} = overview.pollState;
   if (!reading?.lightning) {
     return null;
@@ -48,11 +53,9 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
         readings={formatLightning(reading.lightning, {units, formatTime, isReadingFromToday: isToday(reading.observation.time)})}
       />
       {strikeKm !== null && <StrikeDistanceBar strikeKm={strikeKm} alertKm={alertKm} />}
-      <Text variant="footnote" color="textSecondary">
-        {alertKm === null
-          ? 'To be notified, turn on lightning alerts for the place that this station is linked to.'
-          : `Alert within ${formatDistanceKm(alertKm, units)}`}
-      </Text>
+      {alertSettings && (
+        <Button variant="text" icon="bell-outline" label={alertKm === null ? 'Turn on lightning alerts' : `Alert within ${formatDistanceKm(alertKm, units)}`} onPress={handleOpenAlerts} />
+      )}
     </Panel>
   );
 };

@@ -12,7 +12,6 @@ import {DAY_MS} from 'domain/time/instant';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
 import {deleteUnusedStationKeys} from 'store/stations/stationKeys';
 import {listStationOverviews} from 'store/stations/stationOverviews';
-import {readLightningKm} from 'store/stations/strikeNotification';
 
 interface StationUpdate {
   station: Station;
@@ -24,9 +23,6 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
     listStations: build.query<StationOverview[], void>({
       queryFn: createQueryFn(({database}) => database.runTransaction(listStationOverviews)),
       providesTags: ['Location', 'Station'],
-    }),
-    getLightningKm: build.query<number | null, string>({
-      queryFn: createQueryFn(({database}, locationId) => readLightningKm(database, locationId)),
     }),
     /** The observations that a chart can show. */
     listObservations: build.query<Observation[], string>({
@@ -72,7 +68,7 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
 
 export const {
   useListStationsQuery,
-  useGetLightningKmQuery,
+  
   useListObservationsQuery,
   useListProviderAccuraciesQuery,
   useDeleteStationMutation,

@@ -10,7 +10,7 @@ import {readLocationUnits} from 'store/locationUnits';
 import {showLightningNotification} from 'store/notifications';
 
 /** Null while the location's lightning alerts are off. */
-export const readLightningKm = async (executor: SqlExecutor, locationId: string): Promise<number | null> =>
+const readLightningKm = async (executor: SqlExecutor, locationId: string): Promise<number | null> =>
   (await listAlertSubscriptions(executor)).find(subscription => subscription.locationId === locationId)?.lightningKm ?? null;
 
 /** Notifies if `reading` adds a strike to `pollState` that is within the linked location's lightning distance. */
