@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FC, useCallback} from 'react';
 
+import {Button} from 'components/content/Button';
 import {Panel} from 'components/content/Panel';
 import {Icon} from 'components/core/Icon';
 import {Row} from 'components/core/Stack';
@@ -18,9 +19,8 @@ import {useNow} from 'hooks/useNow';
 import {useStationTimezone} from 'hooks/useStations';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {useUnits} from 'hooks/useUnits';
-import {useListAlertSettingsQuery} from 'store/alerts/alertSubscriptionsApi';
 import {RootNavigation} from 'routes';
-import {Button} from 'components/content/Button';
+import {useListAlertSettingsQuery} from 'store/alerts/alertSubscriptionsApi';
 
 /** Renders nothing for a station without a lightning sensor. */
 export const LightningPanel: FC<StationProps> = ({overview}) => {
@@ -54,7 +54,12 @@ export const LightningPanel: FC<StationProps> = ({overview}) => {
       />
       {strikeKm !== null && <StrikeDistanceBar strikeKm={strikeKm} alertKm={alertKm} />}
       {alertSettings && (
-        <Button variant="text" icon="bell-outline" label={alertKm === null ? 'Turn on lightning alerts' : `Alert within ${formatDistanceKm(alertKm, units)}`} onPress={handleOpenAlerts} />
+        <Button
+          variant="text"
+          icon="bell-outline"
+          label={alertKm === null ? 'Turn on lightning alerts' : `Alert within ${formatDistanceKm(alertKm, units)}`}
+          onPress={handleOpenAlerts}
+        />
       )}
     </Panel>
   );

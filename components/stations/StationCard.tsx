@@ -18,7 +18,7 @@ export const StationCard: FC<BaseCardProps> = ({location: {stationId}}) => {
   );
 
   return (
-    <Panel>
+    <Panel gap={12}>
       <PanelHeader title={overview?.station.name ?? 'Weather station'} onPress={handlePress} />
       <Touchable onPress={handlePress}>
         {overview && <StationReadings overview={overview} isCompact />}

@@ -6,7 +6,7 @@ import {getLocationTitle, Location} from 'domain/location';
 import {LocalNotification} from 'domain/notifications/localNotification';
 import {Instant} from 'domain/time/instant';
 import {TimeFormatter} from 'domain/time/timeFormatter';
-import {formatQuantity, Units} from 'domain/units';
+import {formatDistanceKm, Units} from 'domain/units';
 
 export interface PushMessage {
   /** The same in every delivery of one event. A rise in severity has a new id. */
@@ -38,7 +38,7 @@ export const isSubscribedTo = ({official, lightningKm}: AlertChoices, kind: stri
 
 /** The server's title gives a distance in kilometres. */
 const formatTitle = ({title, distanceKm}: PushMessage, units: Units): string =>
-  distanceKm === undefined ? title : `Lightning about ${formatQuantity(Math.max(distanceKm, 1) * 1000, 'distance', units, 0)} away`;
+  distanceKm === undefined ? title : `Lightning about ${formatDistanceKm(Math.max(distanceKm, 1), units)} away`;
 
 /** The body names the time, because a closed app can show the notification late. */
 export const createPushNotification = (

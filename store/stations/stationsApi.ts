@@ -68,7 +68,7 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
 
 export const {
   useListStationsQuery,
-  
+
   useListObservationsQuery,
   useListProviderAccuraciesQuery,
   useDeleteStationMutation,
