@@ -102,6 +102,19 @@ describe('import over existing data', () => {
     expect(screen.queryByText(/High 59°/)).toBeNull();
   });
 
+  it('returns to First run when the only restored location is hidden by its permission', async () => {
+    services.positionSource.setPermission('denied');
+    services.fileTransfer.file = createBackupFile(json => {
+      json.locations.length = json.dashboards.length = json.cards.length = 1;
+      json.windowSubscriptions = json.alertSubscriptions = json.dayAheadForecasts = [];
+    });
+    await pickFileOverLisbon();
+
+    await pressButton('Replace my data');
+
+    expect(screen.getByRole('button', {name: 'Use my location'})).toBeVisible();
+  });
+
   it('shows nothing when the picker is cancelled', async () => {
     services.fileTransfer.file = null;
 
