@@ -77,6 +77,21 @@ proptest! {
     #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
 
     #[test]
+    fn expanded_area_covers_the_rounded_position_of_every_vertex(
+        offsets in prop::collection::vec((0.0..1.0, 0.0..1.0), 3..30),
+        size_degrees in prop::sample::select(vec![0.0005, 0.005, 0.05, 1.0]),
+    ) {
+        let ring: Vec<(f64, f64)> = offsets.iter().map(|(y, x)| (40.004 + y * size_degrees, 8.004 + x * size_degrees)).collect();
+        let area = create_area(&[&ring]);
+
+        let expanded_area = area.expand(0.01);
+
+        for vertex in area.0.coords_iter() {
+            prop_assert!(covers(&expanded_area, round_degrees(vertex.y, 0.01), round_degrees(vertex.x, 0.01)));
+        }
+    }
+
+    #[test]
     fn circle_near_the_antimeridian_covers_exactly_its_radius(
         lat in -75.0..75.0,
         lon in 170.0..190.0,
