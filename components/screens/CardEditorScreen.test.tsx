@@ -1,9 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
+import {HOUR_MS} from 'domain/time/instant';
 import {ServiceError} from 'services/ServiceError';
 import {listReorderableItems, renderAppWithTowns, resumeApp} from 'tests/support/dashboardActions';
-import {pressButton, pressByRole} from 'tests/support/renderApp';
+import {advanceClock, pressButton, pressByRole} from 'tests/support/renderApp';
 import {DARK_COLORS, LIGHT_COLORS} from 'theme/colors';
 
 let services;
@@ -31,6 +32,7 @@ it('adds a chart of the chosen variable', async () => {
 it("shows the chosen provider's values on a card", async () => {
   await pressButton('Cancel');
   services.forecastSource.setScenario(({provider}) => ({temp: provider === 'ifs' ? 19 : 15}));
+  await advanceClock(services, HOUR_MS);
   await selectPorto();
   await pressButton('Edit');
 
