@@ -1,10 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 import {AppState} from 'react-native';
 
 import {saveAlertSubscription} from 'database/alertSubscriptionRepository';
+import {insertDayAheadForecasts} from 'database/dayAheadForecastRepository';
 import {listLocations} from 'database/locationRepository';
 import {FAKE_START_TIME} from 'dev/fakes/fakeServices';
-import {DAY_MS, MINUTE_MS} from 'domain/time/instant';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from 'domain/time/instant';
 import {createBackup} from 'store/backup/createBackup';
 import {restoreBackup} from 'store/backup/restoreBackup';
 import {openMoreRow} from 'tests/support/moreTab';
@@ -55,6 +57,22 @@ it('says that a new station has too little data to rate a provider', async () =>
   expect(screen.getByText('ECMWF: too little data')).toBeVisible();
 });
 
+it('rates a provider once 24 hours have been compared', async () => {
+  const services = await openStation();
+  const [location] = await listLocations(services.database);
+  const times = range(24).map(index => Date.parse('2026-06-01T05:00:00Z') - index * HOUR_MS);
+  await insertDayAheadForecasts(
+    services.database,
+    times.map(time => ({locationId: location.id, provider: 'ifs', time, temp: 22})),
+  );
+  await restartApp(services);
+
+  await openMoreRow(/Compare forecasts/);
+
+  expect(screen.getByText('ECMWF: off by 4.0°, usually too warm')).toBeVisible();
+  expect(screen.getByText('4.0° too warm on average · 24 hours compared')).toBeVisible();
+});
+
 it('deletes the station after a confirmation', async () => {
   await openStation();
 
@@ -101,7 +119,7 @@ it('opens from the notification of a strike', async () => {
 
 it('opens from the dashboard card', async () => {
   await restartApp(await openStation());
-  for (const name of [/^Edit/, 'Add a card', /Weather station/, 'Save']) {
+  for (const name of ['Edit', /Add a card/, /Weather station/, 'Save']) {
     await pressButton(name);
   }
 
