@@ -5,6 +5,8 @@ import {expect, test} from 'e2e/support/test';
 
 const openActivity = async (page: Page, scenarioLabel: string, activityName: string) => {
   await completeFirstRun(page);
+  // A server response that arrives after the switch would be cached in place of the scenario.
+  await page.getByText('Feels like').waitFor();
   await selectDeveloperOption(page, 'Forecast', scenarioLabel);
   await page.getByRole('tab', {name: 'Activities'}).click();
   await page.getByRole('radio', {name: activityName}).click();
