@@ -78,6 +78,11 @@ impl ColorScale {
         self.0.len()
     }
 
+    /// The values of the first and the last stop.
+    pub fn bounds(self) -> (f32, f32) {
+        (self.0[0].0, self.0[self.0.len() - 1].0)
+    }
+
     pub fn colors(self) -> impl Iterator<Item = Rgb> {
         self.0.iter().map(|&(_, color)| to_rgb(color))
     }

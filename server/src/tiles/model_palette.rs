@@ -13,30 +13,51 @@ const MARKING_ALPHA: f32 = 220.0;
 const LEVEL_COUNT: u8 = 144;
 const MARKED_LEVEL_COUNT: u8 = 36;
 const STRENGTH_COUNT: u8 = 3;
+/// At least four for each level, also between the closest stops of a scale.
+const LOOKUP_ENTRY_COUNT: u16 = 1024;
 
 pub(super) fn encode_tile(
     scale: ColorScale,
     values: &Image<f32>,
     marking: Option<&Image<u8>>,
 ) -> Result<Vec<u8>, png::EncodingError> {
-    let indices = Image::from_fn(values.width(), values.height(), |column, row| {
-        let coverage = marking.map_or(0, |marking| marking.get(column, row));
-        match values.get(column, row) {
-            value if value.is_nan() => TRANSPARENT_INDEX,
-            value => find_palette_index(scale.to_fraction(value), coverage),
+    // Searching the scale for each pixel would take most of a tile's time.
+    let (min_value, max_value) = scale.bounds();
+    let last_entry = f32::from(LOOKUP_ENTRY_COUNT - 1);
+    let entries_per_unit = last_entry / (max_value - min_value);
+    let lookup_table: Vec<_> = (0..LOOKUP_ENTRY_COUNT)
+        .map(|entry| scale.to_fraction(min_value + f32::from(entry) / entries_per_unit))
+        .map(list_palette_indices)
+        .collect();
+
+    let coverages = marking.map_or(&[][..], Image::values);
+    let find_palette_index = |(pixel_index, value): (usize, &f32)| {
+        if value.is_nan() {
+            return TRANSPARENT_INDEX;
         }
-    });
-    create_palette(scale).encode_tile(indices.values())
+        let entry = ((value - min_value) * entries_per_unit + 0.5).min(last_entry) as u16;
+        let coverage = coverages.get(pixel_index).copied().unwrap_or(0);
+        let strength = coverage / u8::MAX.div_ceil(STRENGTH_COUNT + 1);
+        lookup_table[usize::from(entry)][usize::from(strength)]
+    };
+    let indices: Vec<u8> = values
+        .values()
+        .iter()
+        .enumerate()
+        .map(find_palette_index)
+        .collect();
+    create_palette(scale).encode_tile(&indices)
 }
 
-fn find_palette_index(fraction: f32, marking_coverage: u8) -> u8 {
+/// The index of the colour at `fraction` without a marking, and under each strength of one.
+fn list_palette_indices(fraction: f32) -> [u8; STRENGTH_COUNT as usize + 1] {
     let find_level = |level_count: u8| (fraction * f32::from(level_count - 1) + 0.5) as u8;
-    match marking_coverage / u8::MAX.div_ceil(STRENGTH_COUNT + 1) {
+    std::array::from_fn(|strength| match strength as u8 {
         0 => 1 + find_level(LEVEL_COUNT),
         strength => {
             1 + LEVEL_COUNT + (strength - 1) * MARKED_LEVEL_COUNT + find_level(MARKED_LEVEL_COUNT)
         }
-    }
+    })
 }
 
 fn create_palette(scale: ColorScale) -> Palette {

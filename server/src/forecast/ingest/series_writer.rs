@@ -7,6 +7,7 @@ use std::ops::Range;
 use std::path::Path;
 use std::sync::{Mutex, PoisonError};
 
+use itertools::iproduct;
 use rayon::prelude::*;
 
 use super::{IngestError, RunWriter};
@@ -91,12 +92,13 @@ fn transpose_row(
     history_length: usize,
     row_values: &mut [i16],
 ) {
-    let column_count = layout.grid.column_count;
-    for (series_index, series) in row_values.chunks_exact_mut(layout.hours.len()).enumerate() {
-        let (column, variable_index) =
-            (series_index / VARIABLE_COUNT, series_index % VARIABLE_COUNT);
+    let (column_count, series_length) = (layout.grid.column_count, layout.hours.len());
+    // In this order, consecutive series read the same cache lines of `staged_values`.
+    for (variable_index, column) in iproduct!(0..VARIABLE_COUNT, 0..column_count) {
+        let series_start = (column * VARIABLE_COUNT + variable_index) * series_length;
+        let series = &mut row_values[series_start..][history_length..series_length];
         let staged_steps = staged_values.chunks_exact(VARIABLE_COUNT * column_count);
-        for (value, staged_step) in series[history_length..].iter_mut().zip(staged_steps) {
+        for (value, staged_step) in series.iter_mut().zip(staged_steps) {
             *value = staged_step[variable_index * column_count + column];
         }
     }

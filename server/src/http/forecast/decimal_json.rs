@@ -27,8 +27,13 @@ impl Formatter for TenthsFormatter {
         if value < 0.0 {
             writer.write_all(b"-")?;
         }
-        self.write_u16(writer, tenths / 10)?;
-        writer.write_all(&[b'.', b'0' + (tenths % 10) as u8])
+        let get_digit = |divisor: u16| b'0' + (tenths / divisor % 10) as u8;
+        for divisor in [10_000, 1000, 100] {
+            if tenths >= divisor {
+                writer.write_all(&[get_digit(divisor)])?;
+            }
+        }
+        writer.write_all(&[get_digit(10), b'.', get_digit(1)])
     }
 }
 
