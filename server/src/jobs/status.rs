@@ -64,21 +64,23 @@ pub(super) async fn record_attempt(
 
 pub async fn list_job_statuses(pool: &MySqlPool) -> sqlx::Result<Vec<JobStatus>> {
     // The lock name is the one that `AdvisoryLock` uses.
-    sqlx::query!(
+    let query = sqlx::query!(
         "SELECT job_id AS `job_id: String`, last_attempt_at, last_success_at, last_error AS `last_error: String`,
              NOT (last_success_at <=> last_attempt_at)
                  AND IS_FREE_LOCK(SHA2(CONCAT(DATABASE(), ':', job_id), 256)) AS `is_interrupted?: bool`
          FROM job_status ORDER BY job_id"
-    )
-    .try_map(|row| {
-        let interruption = (row.is_interrupted == Some(true)).then(|| INTERRUPTION_MESSAGE.to_owned());
-Ok(JobStatus {
-            job_id: row.job_id,
-            last_attempt_at: decode_timestamp(row.last_attempt_at)?,
-            last_success_at: row.last_success_at.map(decode_timestamp).transpose()?,
-            last_error: row.last_error.or(interruption),
+    );
+    query
+        .try_map(|row| {
+            let interruption =
+                (row.is_interrupted == Some(true)).then(|| INTERRUPTION_MESSAGE.to_owned());
+            Ok(JobStatus {
+                job_id: row.job_id,
+                last_attempt_at: decode_timestamp(row.last_attempt_at)?,
+                last_success_at: row.last_success_at.map(decode_timestamp).transpose()?,
+                last_error: row.last_error.or(interruption),
+            })
         })
-    })
-    .fetch_all(pool)
-    .await
+        .fetch_all(pool)
+        .await
 }
