@@ -15,16 +15,17 @@ interface DevAppProps {
 export const DevApp: FC<DevAppProps> = ({environment}) => {
   const {devStore, baseServices} = use(environment);
   const state = useSyncExternalStore(devStore.subscribe, devStore.getState);
+  const {serverKind, selections} = state;
   const services = useMemo(() => {
-    const database = createDevDatabase(baseServices.database, devStore, state.selections);
-    return applySelections({...baseServices, database}, state.selections);
-  }, [baseServices, devStore, state.selections]);
+    const database = createDevDatabase(baseServices.database, devStore, {serverKind, selections});
+    return applySelections({...baseServices, database}, {serverKind, selections});
+  }, [baseServices, devStore, serverKind, selections]);
   const [restartCount, restartApp] = useReducer((count: number) => count + 1, 0);
 
   return (
     <View style={{flex: 1}}>
       {/* A new key discards the store, and with it all data from the previous services. */}
-      <App key={JSON.stringify([state.serverKind, state.selections, restartCount])} services={services} />
+      <App key={JSON.stringify([serverKind, selections, restartCount])} services={services} />
       <ServicesContext value={services}>
         <DeveloperMenu devStore={devStore} state={state} onRestart={restartApp} />
       </ServicesContext>

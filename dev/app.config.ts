@@ -13,6 +13,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  // Expo Go reads this in place of the expo-localization plugin's option.
+  extra: {supportsRTL: false},
 };
 
 export default config;

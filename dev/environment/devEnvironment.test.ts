@@ -1,10 +1,10 @@
 import {z} from 'zod';
 
 import {listCachedForecasts, saveCachedForecast} from 'database/forecastCacheRepository';
-import {isSampleWeather, openDevStore} from 'dev/environment/devStore';
+import {openDevStore} from 'dev/environment/devStore';
 import {syncServerStatus} from 'dev/environment/serverStatus';
 import {createDevClient, createDevClock, createDevConnectivity, createDevDatabase} from 'dev/environment/serviceDecorators';
-import {applySelections} from 'dev/environment/serviceSwitches';
+import {applySelections, listSampleLabels} from 'dev/environment/serviceSwitches';
 import {createFakeClock} from 'dev/fakes/fakeClock';
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {FAKE_START_TIME, saveLocation} from 'dev/fakes/fakeServices';
@@ -52,14 +52,17 @@ describe('the weather cache', () => {
     expect(await countCachedForecasts()).toBe(expectedCount);
   });
 
-  it('cannot be written by the services of the previous scenario', async () => {
-    const {services, devStore} = await createEnvironment();
-    const database = createDevDatabase(services.database, devStore, {});
+  it.each([{selections: {Forecast: 'Gusts all day'}}, {selections: {Stations: 'Real'}}, {serverKind: 'production'}])(
+    'cannot be written by the previous services after %j',
+    async changes => {
+      const {services, devStore} = await createEnvironment();
+      const database = createDevDatabase(services.database, devStore, devStore.getState());
 
-    await devStore.updateState({selections: {Forecast: 'Gusts all day'}});
+      await devStore.updateState(changes);
 
-    await expect(database.runTransaction(async () => null)).rejects.toThrow('has replaced these services');
-  });
+      await expect(database.runTransaction(async () => null)).rejects.toThrow('has replaced these services');
+    },
+  );
 
   it('is cleared when a scenario is deselected', async () => {
     const {devStore, countCachedForecasts} = await createEnvironment('production', {Forecast: 'Gusts all day'});
@@ -78,24 +81,24 @@ describe('the weather cache', () => {
   });
 });
 
-describe('isSampleWeather', () => {
+describe('the sample labels', () => {
   it.each([
-    ['sample', 'Server', true],
-    ['replay', 'Server', false],
-    ['production', 'Server', false],
-    ['production', 'Gusts all day', true],
-  ])('with a %s server and the forecast option "%s" is %s', async (serverKind, optionLabel, expected) => {
-    const {devStore} = await createEnvironment(serverKind, {Forecast: optionLabel});
-
-    expect(isSampleWeather(devStore.getState())).toBe(expected);
+    ['sample', {}, ['Sample weather', 'Sample station']],
+    ['sample', {Stations: 'Real'}, ['Sample weather']],
+    ['replay', {}, []],
+    ['production', {}, []],
+    ['production', {Forecast: 'Gusts all day'}, ['Sample weather']],
+    ['production', {Stations: 'Fake, lightning'}, ['Sample station']],
+  ])('with a %s server and the selections %j are %j', (serverKind, selections, expectedLabels) => {
+    expect(listSampleLabels({serverKind, selections})).toEqual(expectedLabels);
   });
 
-  it('is true by the first response of a sample server that replaced the production server', async () => {
+  it('appear by the first response of a sample server that replaced the production server', async () => {
     const {devStore} = await createEnvironment('production');
 
     await createDevClient(CLIENTS.sample, devStore).sendRequest({url: '/providers'}, z.unknown());
 
-    expect(isSampleWeather(devStore.getState())).toBe(true);
+    expect(listSampleLabels(devStore.getState())).toContain('Sample weather');
   });
 });
 
@@ -133,9 +136,23 @@ it("adds the menu's offset to the server's time", async () => {
 });
 
 it('serves the selected forecast scenario', async () => {
-  const {forecastSource} = applySelections(createTestServices(), {Forecast: 'Gusts all day'});
+  const {forecastSource} = applySelections(createTestServices(), {serverKind: 'sample', selections: {Forecast: 'Gusts all day'}});
 
   const forecast = await forecastSource.getForecast({...TOWNS.lisbon, provider: 'gfs'});
 
   expect(forecast.hourly[0].gust).toBe(50);
+});
+
+describe.each(['stationClient', 'pushGateway'])('the default %s', serviceName => {
+  it('is the real one with the production server', () => {
+    const services = createTestServices();
+
+    expect(applySelections(services, {serverKind: 'production', selections: {}})[serviceName]).toBe(services[serviceName]);
+  });
+
+  it('is a fake with the sample server', () => {
+    const services = createTestServices();
+
+    expect(applySelections(services, {serverKind: 'sample', selections: {}})[serviceName]).not.toBe(services[serviceName]);
+  });
 });

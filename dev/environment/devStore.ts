@@ -2,14 +2,14 @@ import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 
 import {jsonColumnSchema, parseValidRows} from 'database/rows';
-import {getSelectedOption, listSampleSelections, STATION_SWITCH} from 'dev/environment/serviceSwitches';
+import {listWeatherSources, SERVER_KINDS} from 'dev/environment/serviceSwitches';
 import {clearWeatherCache} from 'dev/environment/weatherCache';
 import {Database} from 'services/Database';
 import {createEmitter} from 'utils/emitter';
 
 const devStateSchema = z.object({
   // A cache of unknown origin counts as sample weather.
-  serverKind: z.enum(['sample', 'replay', 'production']).default('sample'),
+  serverKind: z.enum(SERVER_KINDS).default('sample'),
   /** The server's time minus the device's. */
   serverClockOffsetMs: z.number().default(0),
   /** The app's time minus the server's. */
@@ -27,15 +27,6 @@ export interface DevStore {
   subscribe: (listener: () => void) => () => void;
   updateState: (changes: Partial<DevState>) => Promise<void>;
 }
-
-export const isSampleWeather = ({serverKind, selections}: DevState): boolean =>
-  serverKind === 'sample' || listSampleSelections(selections).length > 0;
-
-const listWeatherSources = ({serverKind, selections}: DevState): string[] => [
-  serverKind,
-  getSelectedOption(STATION_SWITCH, selections).label,
-  ...listSampleSelections(selections),
-];
 
 const readState = async (database: Database): Promise<DevState> => {
   await database.executeScript('CREATE TABLE IF NOT EXISTS devState (id INTEGER PRIMARY KEY, state TEXT NOT NULL) STRICT');

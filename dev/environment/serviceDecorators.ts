@@ -2,7 +2,7 @@ import {delay, invariant, isEqual} from 'es-toolkit';
 
 import {DevState, DevStore} from 'dev/environment/devStore';
 import {syncServerStatus} from 'dev/environment/serverStatus';
-import {listSampleSelections, Selections} from 'dev/environment/serviceSwitches';
+import {listWeatherSources, SwitchState} from 'dev/environment/serviceSwitches';
 import {REQUEST_TIMEOUT_MS, ServerClient} from 'network/serverClient';
 import {Clock} from 'services/Clock';
 import {Connectivity} from 'services/Connectivity';
@@ -31,12 +31,12 @@ export const createDevClient = (client: ServerClient, devStore: DevStore): Serve
   },
 });
 
-/** Rejects transactions once the weather sources differ from `selections`, so that a request in flight cannot refill the cleared cache. */
-export const createDevDatabase = (database: Database, devStore: DevStore, selections: Selections): Database => ({
+/** Rejects transactions once the weather sources differ from `state`, so that a request in flight cannot refill the cleared cache. */
+export const createDevDatabase = (database: Database, devStore: DevStore, state: SwitchState): Database => ({
   ...database,
   runTransaction: operation =>
     database.runTransaction(transaction => {
-      const isCurrent = isEqual(listSampleSelections(selections), listSampleSelections(devStore.getState().selections));
+      const isCurrent = isEqual(listWeatherSources(state), listWeatherSources(devStore.getState()));
       invariant(isCurrent, 'The developer menu has replaced these services');
       return operation(transaction);
     }),

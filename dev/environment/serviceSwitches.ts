@@ -1,4 +1,4 @@
-import {capitalize, lowerCase} from 'es-toolkit';
+import {capitalize, compact, lowerCase} from 'es-toolkit';
 
 import {consoleAnalytics} from 'dev/fakes/fakeAnalytics';
 import {createFakeForecastSource, FORECAST_SCENARIOS} from 'dev/fakes/fakeForecastSource';
@@ -15,6 +15,8 @@ interface ServiceOption {
   label: string;
   /** Shows the "Sample weather" label, and clears the weather cache when the option is selected or deselected. */
   isSampleWeather?: boolean;
+  /** Replaces the first option as the default while the server generates sample weather. */
+  isSampleServerDefault?: boolean;
   /** Omitted for the real implementation. `services` already has the menu's clock and connectivity. */
   createOverrides?: (services: Services) => Partial<Services>;
 }
@@ -25,8 +27,13 @@ export interface ServiceSwitch {
   options: [ServiceOption, ...ServiceOption[]];
 }
 
-/** The label of the selected option, by the label of its switch. */
-export type Selections = Record<string, string>;
+export const SERVER_KINDS = ['sample', 'replay', 'production'] as const;
+
+export interface SwitchState {
+  serverKind: (typeof SERVER_KINDS)[number];
+  /** The label of the selected option, by the label of its switch. */
+  selections: Record<string, string>;
+}
 
 const FORECAST_SCENARIO_OPTIONS = Object.entries(FORECAST_SCENARIOS).map(([name, scenario]): ServiceOption => ({
   label: capitalize(lowerCase(name)),
@@ -53,19 +60,20 @@ const createFakeStationOption = (label: string, createScenario: (now: Instant) =
   createOverrides: ({clock, connectivity}) => ({stationClient: createFakeStationClient(connectivity, createScenario(clock.getTime()))}),
 });
 
-export const STATION_SWITCH: ServiceSwitch = {
+const STATION_SWITCH: ServiceSwitch = {
   label: 'Stations',
   options: [
-    createFakeStationOption('Fake', () => ({})),
+    {label: 'Real'},
+    {...createFakeStationOption('Fake', () => ({})), isSampleServerDefault: true},
     createFakeStationOption('Fake, lightning', now => ({lightning: {count: 12, km: 8, lastStrike: now - 2 * MINUTE_MS}})),
     createFakeStationOption('Fake, unauthorised', () => ({failure: 'unauthorised'})),
     createFakeStationOption('Fake, no data', () => ({failure: 'no data'})),
-    {label: 'Real'},
   ],
 };
 
 const FAKE_PUSH_OPTION: ServiceOption = {
   label: 'Fake',
+  isSampleServerDefault: true,
   createOverrides: services => {
     const pushGateway = new TestAlertGateway(services);
     return {pushGateway, hazardSource: pushGateway.hazardSource};
@@ -92,22 +100,38 @@ export const SERVICE_SWITCHES: ServiceSwitch[] = [
     options: [{label: 'Server'}, {label: 'Fake', createOverrides: ({connectivity}) => ({geocoder: createFakeGeocoder(connectivity)})}],
   },
   STATION_SWITCH,
-  {label: 'Push', options: [FAKE_PUSH_OPTION, {label: 'Server'}]},
+  {label: 'Push', options: [{label: 'Server'}, FAKE_PUSH_OPTION]},
   {label: 'Analytics', options: [{label: 'Console', createOverrides: () => ({analytics: consoleAnalytics})}, {label: 'Server'}]},
 ];
 
-export const getSelectedOption = ({label, options}: ServiceSwitch, selections: Selections): ServiceOption =>
-  options.find(option => option.label === selections[label]) ?? options[0];
+export const getSelectedOption = ({label, options}: ServiceSwitch, {serverKind, selections}: SwitchState): ServiceOption =>
+  options.find(option => option.label === selections[label]) ??
+  options.find(option => serverKind === 'sample' && option.isSampleServerDefault) ??
+  options[0];
 
-export const applySelections = (services: Services, selections: Selections): Services =>
+export const applySelections = (services: Services, state: SwitchState): Services =>
   SERVICE_SWITCHES.reduce(
-    (result, serviceSwitch) => ({...result, ...getSelectedOption(serviceSwitch, selections).createOverrides?.(result)}),
+    (result, serviceSwitch) => ({...result, ...getSelectedOption(serviceSwitch, state).createOverrides?.(result)}),
     services,
   );
 
 /** Names each selected option that supplies sample weather. */
-export const listSampleSelections = (selections: Selections): string[] =>
+const listSampleSelections = (state: SwitchState): string[] =>
   SERVICE_SWITCHES.flatMap(serviceSwitch => {
-    const option = getSelectedOption(serviceSwitch, selections);
+    const option = getSelectedOption(serviceSwitch, state);
     return option.isSampleWeather ? [`${serviceSwitch.label}: ${option.label}`] : [];
   });
+
+/** Identifies the origin of the cached weather. */
+export const listWeatherSources = (state: SwitchState): string[] => [
+  state.serverKind,
+  getSelectedOption(STATION_SWITCH, state).label,
+  ...listSampleSelections(state),
+];
+
+/** Says which of the data on screen is not real. */
+export const listSampleLabels = (state: SwitchState): string[] =>
+  compact([
+    (state.serverKind === 'sample' || listSampleSelections(state).length > 0) && 'Sample weather',
+    getSelectedOption(STATION_SWITCH, state).createOverrides && 'Sample station',
+  ]);

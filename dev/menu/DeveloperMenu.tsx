@@ -4,7 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import {isSampleWeather} from 'dev/environment/devStore';
+import {listSampleLabels} from 'dev/environment/serviceSwitches';
 import {MenuButton} from 'dev/menu/MenuButton';
 import {MenuSheet, MenuSheetProps} from 'dev/menu/MenuSheet';
 import {ThemeContext} from 'hooks/useTheme';
@@ -25,7 +25,7 @@ export const DeveloperMenu: FC<Omit<MenuSheetProps, 'onClose'>> = props => {
 
   return (
     <ThemeContext value={theme}>
-      <MenuButton isSampleWeather={isSampleWeather(props.state)} onPress={handleOpen} />
+      <MenuButton sampleLabels={listSampleLabels(props.state)} onPress={handleOpen} />
       {isOpen && (
         <GestureHandlerRootView style={StyleSheet.absoluteFill}>
           <SafeAreaProvider>

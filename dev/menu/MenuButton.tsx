@@ -5,7 +5,8 @@ import {Touchable} from 'components/core/Touchable';
 import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
 
-const BUTTON_LENGTH = 120;
+const MENU_LABEL = 'Developer menu';
+const LABEL_LENGTH = 104;
 // The width of the screens' margin, where they have no controls.
 const BUTTON_THICKNESS = 16;
 
@@ -13,32 +14,36 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     top: '55%',
-    left: (BUTTON_THICKNESS - BUTTON_LENGTH) / 2,
-    width: BUTTON_LENGTH,
+    flexDirection: 'row',
+    alignItems: 'center',
     minHeight: BUTTON_THICKNESS,
     borderBottomLeftRadius: RADII.badge,
     borderBottomRightRadius: RADII.badge,
     transform: [{rotate: '-90deg'}],
   },
-  label: {fontSize: 11, fontWeight: 'bold', textAlign: 'center'},
+  label: {width: LABEL_LENGTH, fontSize: 11, fontWeight: 'bold', textAlign: 'center'},
 });
 
 interface MenuButtonProps {
-  isSampleWeather: boolean;
+  sampleLabels: string[];
   onPress: () => void;
 }
 
 /** A tab on the left edge. It uses the system font, because it appears before the app has loaded its own. */
-export const MenuButton: FC<MenuButtonProps> = ({isSampleWeather, onPress}) => {
+export const MenuButton: FC<MenuButtonProps> = ({sampleLabels, onPress}) => {
   const {colors} = useTheme();
+  const labels = sampleLabels.length > 0 ? sampleLabels : [MENU_LABEL];
+  const width = labels.length * LABEL_LENGTH;
   return (
     <Touchable
-      aria-label={isSampleWeather ? 'Sample weather, developer menu' : 'Developer menu'}
+      aria-label={[...sampleLabels, MENU_LABEL].join(', ')}
       onPress={onPress}
-      style={[styles.button, {backgroundColor: colors.warningContainer}]}>
-      <Text allowFontScaling={false} style={[styles.label, {color: colors.onWarningContainer}]}>
-        {isSampleWeather ? 'Sample weather' : 'Developer menu'}
-      </Text>
+      style={[styles.button, {width, left: (BUTTON_THICKNESS - width) / 2, backgroundColor: colors.warningContainer}]}>
+      {labels.map(label => (
+        <Text key={label} allowFontScaling={false} style={[styles.label, {color: colors.onWarningContainer}]}>
+          {label}
+        </Text>
+      ))}
     </Touchable>
   );
 };

@@ -35,7 +35,8 @@ interface SwitchSectionProps extends Pick<MenuSheetProps, 'devStore' | 'state'> 
   serviceSwitch: ServiceSwitch;
 }
 
-const SwitchSection: FC<SwitchSectionProps> = ({serviceSwitch, devStore, state: {selections}}) => {
+const SwitchSection: FC<SwitchSectionProps> = ({serviceSwitch, devStore, state}) => {
+  const {selections} = state;
   const {label, options} = serviceSwitch;
   const handleChange = useCallback(
     (optionLabel: string) => devStore.updateState({selections: {...selections, [label]: optionLabel}}),
@@ -47,7 +48,7 @@ const SwitchSection: FC<SwitchSectionProps> = ({serviceSwitch, devStore, state: 
       <SegmentedControl
         label={label}
         options={options.map(option => ({value: option.label, label: option.label}))}
-        value={getSelectedOption(serviceSwitch, selections).label}
+        value={getSelectedOption(serviceSwitch, state).label}
         onChange={handleChange}
       />
     </MenuSection>
