@@ -15,7 +15,7 @@ interface ScreenProps extends PropsWithChildren {
   isBackdropDark?: boolean;
 }
 
-/** The frame of every screen: keeps its content below the status bar and above the keyboard. */
+/** The frame of every screen: keeps its content clear of the status bar, display cutouts and the keyboard. */
 export const Screen: FC<ScreenProps> = ({backdrop, isBackdropDark = false, children}) => {
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
@@ -25,7 +25,10 @@ export const Screen: FC<ScreenProps> = ({backdrop, isBackdropDark = false, child
     <Column flex={1} background="background">
       {isFocused && <StatusBar style={isDark || isBackdropDark ? 'light' : 'dark'} />}
       {backdrop}
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{flex: 1, paddingTop: insets.top}}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{flex: 1, paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}}>
         {children}
       </KeyboardAvoidingView>
     </Column>

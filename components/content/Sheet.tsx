@@ -1,11 +1,12 @@
 import BottomSheet, {BottomSheetBackdrop, BottomSheetBackdropProps, BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {FC, PropsWithChildren, ReactNode, useCallback, useEffect} from 'react';
-import {BackHandler, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FC, PropsWithChildren, ReactNode, useCallback} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from 'components/content/IconButton';
 import {Column, Row} from 'components/core/Stack';
+import {BackButtonHandler} from 'components/navigation/BackButtonHandler';
 import {Text} from 'components/text/Text';
 import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
@@ -42,14 +43,6 @@ export const Sheet: FC<SheetProps> = ({
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={backdropOpacity} accessible={false} />
@@ -59,6 +52,7 @@ export const Sheet: FC<SheetProps> = ({
 
   return (
     <Portal>
+      <BackButtonHandler onPress={onClose} />
       <View aria-modal style={[StyleSheet.absoluteFill, {pointerEvents: 'box-none'}]} onAccessibilityEscape={onClose}>
         <BottomSheet
           // By default, iOS would read the whole sheet as one element.
@@ -70,7 +64,10 @@ export const Sheet: FC<SheetProps> = ({
           handleIndicatorStyle={{backgroundColor: colors.outline}}
           onClose={onClose}>
           <BottomSheetScrollView>
-            <Column gap={12} paddingHorizontal={16} style={{paddingBottom: insets.bottom + 16}}>
+            <Column
+              gap={12}
+              paddingHorizontal={16}
+              style={{marginLeft: insets.left, marginRight: insets.right, paddingBottom: insets.bottom + 16}}>
               <Row gap={8}>
                 {leading}
                 <Column flex={1}>
