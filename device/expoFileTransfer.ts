@@ -1,9 +1,12 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {Directory, File, Paths} from 'expo-file-system';
 import {shareAsync, SharingOptions} from 'expo-sharing';
-import {Share} from 'react-native';
+import {Platform, Share} from 'react-native';
 
 import {FileTransfer} from 'services/FileTransfer';
+
+// Android would copy a file of any size on the main thread. Its content:// URI is readable without a copy.
+const IS_PICKED_FILE_COPIED = Platform.OS !== 'android';
 
 const openDirectory = (): Directory => {
   const directory = new Directory(Paths.cache, 'transfers');
@@ -26,12 +29,14 @@ export const expoFileTransfer: FileTransfer = {
   },
   pickFile: async () => {
     // No type filter: a renamed or downloaded file often has another media type.
-    const asset = (await getDocumentAsync()).assets?.[0];
+    const asset = (await getDocumentAsync({copyToCacheDirectory: IS_PICKED_FILE_COPIED})).assets?.[0];
     if (asset === undefined) {
       return null;
     }
     const file = new File(asset.uri);
-    await file.move(new File(openDirectory(), 'picked'), {overwrite: true});
+    if (IS_PICKED_FILE_COPIED) {
+      await file.move(new File(openDirectory(), 'picked'), {overwrite: true});
+    }
     return {name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes()};
   },
   deleteTemporaryFiles: () => openDirectory().delete(),
