@@ -1,18 +1,27 @@
-import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync} from 'node:fs';
+import {cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 
-import {difference} from 'es-toolkit';
+import {difference, uniq} from 'es-toolkit';
 
 import {WIDGET_ICONS} from 'domain/widgets/widgetContent';
 import {runExpo} from 'tests/release/runExpo';
 
 const EXCLUDED_ENTRIES = ['.cache', '.git', 'android', 'dev', 'ios', 'node_modules', 'server'];
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 // Prebuild rewrites package.json, so it runs in a copy of the project.
 const projectDirectory = mkdtempSync(join(tmpdir(), 'clearspell-prebuild-'));
 
 const readProjectFile = path => readFileSync(join(projectDirectory, path), 'utf8');
+
+const listCaptures = (text, pattern) => Array.from(text.matchAll(pattern), ([, capture]) => capture);
+
+const readLibraryManifests = () =>
+  Object.keys(JSON.parse(readProjectFile('package-lock.json')).packages)
+    .map(packageDirectory => join(packageDirectory, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map(readProjectFile);
 
 beforeAll(() => {
   for (const entryName of difference(readdirSync('.'), EXCLUDED_ENTRIES)) {
@@ -39,6 +48,14 @@ describe('the iOS project', () => {
     );
   });
 
+  it('has a usage description only for the permissions that the app requests', () => {
+    expect(listCaptures(readProjectFile('ios/Clearspell/Info.plist'), /<key>NS(\w+)UsageDescription/g)).toEqual([
+      'LocalNetwork',
+      'LocationWhenInUse',
+      'PhotoLibrary',
+    ]);
+  });
+
   it('allows plain HTTP only on the local network', () => {
     const infoPlist = readProjectFile('ios/Clearspell/Info.plist');
 
@@ -49,7 +66,36 @@ describe('the iOS project', () => {
 
 describe('the Android project', () => {
   it('allows plain HTTP to a station gateway in a release build', () => {
-    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
+    expect(readProjectFile(ANDROID_MANIFEST_PATH)).toContain('android:usesCleartextTraffic="true"');
+  });
+
+  it("keeps only the permissions that the app uses, of the template's and the npm packages'", () => {
+    const appManifest = readProjectFile(ANDROID_MANIFEST_PATH);
+    const allManifests = [appManifest, ...readLibraryManifests()].join('\n');
+    const declaredNames = listCaptures(allManifests, /<uses-permission[^>]*android:name="([\w.]+)"/g);
+    const removedNames = listCaptures(appManifest, /<uses-permission android:name="([\w.]+)" tools:node="remove"/g);
+
+    expect(uniq(difference(declaredNames, removedNames)).sort()).toEqual([
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.VIBRATE',
+    ]);
+  });
+
+  it('targets SDK 36, the last in which a station gateway is reachable without ACCESS_LOCAL_NETWORK', () => {
+    expect(readProjectFile('android/gradle.properties')).not.toContain('android.targetSdkVersion');
+    expect(readProjectFile('node_modules/react-native/gradle/libs.versions.toml')).toContain('targetSdk = "36"');
+  });
+
+  it("has no system backup, which would restore Expo's record of permission prompts without the permissions", () => {
+    expect(readProjectFile(ANDROID_MANIFEST_PATH)).toContain('android:allowBackup="false"');
+  });
+
+  it('does not mirror the layout for a right-to-left system language', () => {
+    expect(readProjectFile(ANDROID_MANIFEST_PATH)).toContain('android:supportsRtl="false"');
   });
 
   it('has the application id', () => {
@@ -79,7 +125,19 @@ describe('the iOS widget', () => {
 
 describe('the Android widgets', () => {
   it.each(['WeatherWidgetProvider', 'SmallWeatherWidgetProvider'])('have the receiver %s', className => {
-    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(`<receiver android:name=".${className}"`);
+    expect(readProjectFile(ANDROID_MANIFEST_PATH)).toContain(`<receiver android:name=".${className}"`);
+  });
+
+  it('are built from the patched source, because expo-widgets publishes no prebuilt library', () => {
+    const {android} = JSON.parse(readProjectFile('node_modules/expo-widgets/expo-module.config.json'));
+
+    expect(android).not.toHaveProperty('publication');
+  });
+
+  it("replace the activity's intent with that of a tap", () => {
+    expect(readProjectFile('android/app/src/main/java/app/clearspell/MainActivity.kt')).toMatch(
+      /class MainActivity[^}]*override fun onNewIntent\(intent: android\.content\.Intent\) \{\s*setIntent\(intent\)/,
+    );
   });
 
   it.each(['weather_widget_info', 'small_weather_widget_info'])('have an update period of 30 minutes in %s', resourceName => {
