@@ -6,7 +6,7 @@ import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
 
 const MENU_LABEL = 'Developer menu';
-const LABEL_LENGTH = 104;
+const LABEL_LENGTH = 112;
 // The width of the screens' margin, where they have no controls.
 const BUTTON_THICKNESS = 16;
 
