@@ -31,6 +31,16 @@ const exportArguments = [
   ...BYTECODE_ARGUMENTS,
 ];
 
+/** Without bytecode, Expo writes an index map, which has one section per module. */
+const readSourceMap = path => {
+  const rootMap = JSON.parse(readFileSync(path, 'utf8'));
+  const maps = rootMap.sections?.map(({map}) => map) ?? [rootMap];
+  return {
+    sources: maps.flatMap(({sources}) => sources),
+    sourcesContent: maps.flatMap(({sources, sourcesContent}) => sources.map((_, index) => sourcesContent?.[index])),
+  };
+};
+
 let bundle;
 let sourceMap;
 
@@ -39,7 +49,7 @@ beforeAll(() => {
   const {fileMetadata} = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
   const bundlePath = join(outputDirectory, fileMetadata[reactNative.Platform.OS].bundle);
   bundle = readFileSync(bundlePath);
-  sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  sourceMap = readSourceMap(`${bundlePath}.map`);
 }, 1_200_000);
 
 afterAll(() => rmSync(outputDirectory, {recursive: true, force: true}));
