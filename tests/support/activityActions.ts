@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {TOWNS} from 'dev/fakes/fakeGeocoder';
 import {renderAppWithTowns} from 'tests/support/dashboardActions';
-import {pressByRole, user, waitUntilSettled} from 'tests/support/renderApp';
+import {openTab, pressByRole, user, waitUntilSettled} from 'tests/support/renderApp';
 import {createTestServices} from 'tests/support/testServices';
 
 export const renderAppWithScenario = (scenario, towns = [TOWNS.lisbon], services = createTestServices()) => {
@@ -11,9 +11,7 @@ export const renderAppWithScenario = (scenario, towns = [TOWNS.lisbon], services
 };
 
 export const openActivity = async activityName => {
-  // A tab's role differs between iOS and Android.
-  await user.press(screen.getByLabelText('Activities'));
-  await waitUntilSettled();
+  await openTab('Activities');
   await pressByRole('radio', activityName);
 };
 

@@ -1,8 +1,8 @@
 import {act} from '@testing-library/react-native';
 
-import {pressButton, pressByRole, renderApp, waitUntilSettled} from 'tests/support/renderApp';
+import {openTab, pressButton, pressByRole, renderApp, waitUntilSettled} from 'tests/support/renderApp';
 
-export const openMap = () => pressButton('Map');
+export const openMap = () => openTab('Map');
 
 export const renderAppOnMap = async services => {
   // The dashboard's cards would take most of each test's time.

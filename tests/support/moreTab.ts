@@ -1,9 +1,6 @@
-import {screen} from '@testing-library/react-native';
-
-import {pressButton, user} from 'tests/support/renderApp';
+import {openTab, pressButton} from 'tests/support/renderApp';
 
 export const openMoreRow = async name => {
-  // A tab's role differs between iOS and Android.
-  await user.press(screen.getByLabelText('More'));
+  await openTab('More');
   await pressButton(name);
 };

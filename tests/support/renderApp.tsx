@@ -33,6 +33,12 @@ export const pressByRole = async (role, name) => {
 
 export const pressButton = name => pressByRole('button', name);
 
+// A tab's role differs between iOS and Android.
+export const openTab = async name => {
+  await user.press(screen.getByLabelText(name));
+  await waitUntilSettled();
+};
+
 export const advanceClock = async (services, durationMs) => {
   await act(() => services.clock.advanceTime(durationMs));
   await waitUntilSettled();
