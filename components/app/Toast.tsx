@@ -1,4 +1,5 @@
-import {FC, useCallback} from 'react';
+import {FC, useCallback, useEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {Portal, Snackbar} from 'react-native-paper';
 
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
@@ -8,6 +9,13 @@ export const Toast: FC = () => {
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.toast.message);
   const handleDismiss = useCallback(() => dispatch(dismissToast()), [dispatch]);
+
+  // The keyboard would cover the message.
+  useEffect(() => {
+    if (message !== null) {
+      Keyboard.dismiss();
+    }
+  }, [message]);
 
   if (message === null) {
     return null;
