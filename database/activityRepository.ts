@@ -4,7 +4,14 @@ import {booleanColumnSchema, jsonColumnSchema} from 'database/rows';
 import {Activity, activitySchema} from 'domain/activities/activity';
 import {SqlExecutor} from 'services/Database';
 
-const rowsSchema = z.looseObject({isEnabled: booleanColumnSchema, rules: jsonColumnSchema, availability: jsonColumnSchema}).array();
+// A corrupt JSON column counts as its default, so that the app still starts.
+const rowsSchema = z
+  .looseObject({
+    isEnabled: booleanColumnSchema,
+    rules: jsonColumnSchema.pipe(activitySchema.shape.rules).catch([]),
+    availability: jsonColumnSchema.pipe(activitySchema.shape.availability).catch(null),
+  })
+  .array();
 
 /** An activity that the user has never changed has no row. */
 export const listActivities = async (executor: SqlExecutor): Promise<Activity[]> =>

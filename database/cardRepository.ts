@@ -3,7 +3,8 @@ import {Card, cardSchema} from 'domain/card';
 import {CardDraft} from 'domain/dashboard';
 import {SqlExecutor} from 'services/Database';
 
-const rowsSchema = cardSchema.extend({options: jsonColumnSchema.pipe(cardSchema.shape.options)}).array();
+// Corrupt options count as the defaults, so that the dashboard still opens.
+const rowsSchema = cardSchema.extend({options: jsonColumnSchema.pipe(cardSchema.shape.options).catch({})}).array();
 
 export const listCards = async (executor: SqlExecutor, dashboardId: string): Promise<Card[]> =>
   rowsSchema.parse(await executor.queryRows('SELECT * FROM card WHERE dashboardId = ? ORDER BY "order"', [dashboardId]));

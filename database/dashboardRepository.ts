@@ -2,7 +2,8 @@ import {insertRow, jsonColumnSchema} from 'database/rows';
 import {Dashboard, dashboardSchema} from 'domain/dashboard';
 import {SqlExecutor} from 'services/Database';
 
-const rowSchema = dashboardSchema.extend({units: jsonColumnSchema.pipe(dashboardSchema.shape.units)});
+// Corrupt units count as the defaults, so that the dashboard still opens.
+const rowSchema = dashboardSchema.extend({units: jsonColumnSchema.pipe(dashboardSchema.shape.units).catch(null)});
 
 export const getDashboard = async (executor: SqlExecutor, locationId: string): Promise<Dashboard> => {
   const [row] = await executor.queryRows('SELECT * FROM dashboard WHERE locationId = ?', [locationId]);

@@ -6,9 +6,13 @@ import {DayAheadForecast, dayAheadForecastSchema, selectDayAheadForecasts} from 
 import {MAX_HOUR_OFFSET_MS, ProviderAccuracy, providerAccuracySchema, RETENTION_MS} from 'domain/stations/providerAccuracy';
 import {Instant} from 'domain/time/instant';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
+
+/** The range of air temperatures on Earth. A larger error comes from a corrupt row. */
+const MAX_ERROR_CELSIUS = 150;
 
 export const listDayAheadForecasts = async (executor: SqlExecutor): Promise<DayAheadForecast[]> =>
-  dayAheadForecastSchema.array().parse(await executor.queryRows('SELECT * FROM dayAheadForecast ORDER BY locationId, time, provider'));
+  parseValidItems(dayAheadForecastSchema, await executor.queryRows('SELECT * FROM dayAheadForecast ORDER BY locationId, time, provider'));
 
 /** Replaces a forecast of the same location, provider and time. */
 export const insertDayAheadForecasts = (executor: SqlExecutor, forecasts: DayAheadForecast[]): Promise<void> =>
@@ -37,7 +41,7 @@ export const listProviderAccuracies = async (executor: SqlExecutor, locationId: 
      )
      SELECT provider, count(*) AS hourCount, avg(abs(forecast.temp - observed.temp)) AS meanError, avg(forecast.temp - observed.temp) AS bias
      FROM observed CROSS JOIN dayAheadForecast AS forecast ON forecast.locationId = ?1 AND forecast.time = hour
-     WHERE offsetMs <= ${MAX_HOUR_OFFSET_MS}
+     WHERE offsetMs <= ${MAX_HOUR_OFFSET_MS} AND abs(forecast.temp - observed.temp) <= ${MAX_ERROR_CELSIUS}
      GROUP BY provider`,
     [locationId, start],
   );

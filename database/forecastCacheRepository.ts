@@ -1,7 +1,8 @@
-import {booleanColumnSchema, jsonColumnSchema, parseValidRows} from 'database/rows';
+import {booleanColumnSchema, jsonColumnSchema} from 'database/rows';
 import {Forecast, forecastSchema} from 'domain/forecast';
 import {Location} from 'domain/location';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
 
 const rowSchema = forecastSchema.extend({
   hasThunderstormData: booleanColumnSchema,
@@ -10,7 +11,7 @@ const rowSchema = forecastSchema.extend({
 });
 
 export const listCachedForecasts = async (executor: SqlExecutor, locationId: string): Promise<Forecast[]> =>
-  parseValidRows(rowSchema, await executor.queryRows('SELECT * FROM forecastCache WHERE locationId = ?', [locationId]));
+  parseValidItems(rowSchema, await executor.queryRows('SELECT * FROM forecastCache WHERE locationId = ?', [locationId]));
 
 /** Does nothing if the location was deleted or moved while the forecast was being requested. */
 export const saveCachedForecast = (

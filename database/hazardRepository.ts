@@ -1,10 +1,12 @@
 import {z} from 'zod';
 
-import {booleanColumnSchema, insertRow, jsonColumnSchema, parseValidRows} from 'database/rows';
+import {booleanColumnSchema, insertRow, jsonColumnSchema} from 'database/rows';
 import {hazardSchema} from 'domain/hazards/hazard';
 import {hazardCoverageSchema, HazardReport} from 'domain/hazards/hazardReport';
 import {boundingBoxSchema} from 'domain/map/boundingBox';
+import {instantSchema} from 'domain/time/instantSchema';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
 
 const hazardRowSchema = hazardSchema.extend({
   geometry: jsonColumnSchema.pipe(hazardSchema.shape.geometry),
@@ -15,7 +17,7 @@ const hazardRowSchema = hazardSchema.extend({
 const reportRowSchema = z.object({
   boundingBox: jsonColumnSchema.pipe(boundingBoxSchema),
   coverage: jsonColumnSchema.pipe(hazardCoverageSchema),
-  fetchedAt: z.number(),
+  fetchedAt: instantSchema,
 });
 
 const SELECT_REPORT_ID = 'SELECT id FROM hazardReport WHERE locationId IS ?';
@@ -32,8 +34,8 @@ export const findHazardReport = async (transaction: SqlExecutor, locationId: str
   const hazardRows = await transaction.queryRows(`SELECT * FROM hazard WHERE reportId = (${SELECT_REPORT_ID}) ORDER BY "order"`, [
     locationId,
   ]);
-  const [report] = parseValidRows(reportRowSchema, reportRows);
-  const hazards = parseValidRows(hazardRowSchema, hazardRows);
+  const [report] = parseValidItems(reportRowSchema, reportRows);
+  const hazards = parseValidItems(hazardRowSchema, hazardRows);
   return report && hazards.length === hazardRows.length ? {...report, hazards} : null;
 };
 

@@ -1,7 +1,8 @@
-import {insertRow, parseValidRows} from 'database/rows';
+import {insertRow} from 'database/rows';
 import {NearbyStrike, nearbyStrikeSchema} from 'domain/alerts/nearbyStrike';
 import {DAY_MS, Instant} from 'domain/time/instant';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
 
 // The server keeps acknowledgements for the same time.
 const SHOWN_NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
@@ -16,7 +17,7 @@ export const insertShownNotification = async (transaction: SqlExecutor, id: stri
 
 /** The strike of the location's last lightning notification. */
 export const findNotifiedStrike = async (executor: SqlExecutor, locationId: string): Promise<NearbyStrike | null> =>
-  parseValidRows(nearbyStrikeSchema, await executor.queryRows('SELECT * FROM notifiedStrike WHERE locationId = ?', [locationId]))[0] ??
+  parseValidItems(nearbyStrikeSchema, await executor.queryRows('SELECT * FROM notifiedStrike WHERE locationId = ?', [locationId]))[0] ??
   null;
 
 /** Does nothing if the location has been deleted. */

@@ -3,6 +3,7 @@ import {Observation, observationSchema} from 'domain/stations/observation';
 import {RETENTION_MS} from 'domain/stations/providerAccuracy';
 import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
 
 /** Longer than the past part of any chart. */
 const FINE_RESOLUTION_DURATION_MS = 26 * HOUR_MS;
@@ -12,17 +13,16 @@ const FINE_RESOLUTION_MS = 5 * MINUTE_MS;
 export const NEAREST_HOUR_SQL = `(time + ${HOUR_MS / 2}) / ${HOUR_MS} * ${HOUR_MS}`;
 export const HOUR_OFFSET_SQL = `abs(time - ${NEAREST_HOUR_SQL})`;
 
-const rowsSchema = observationSchema.array();
-
 export const listObservations = async (executor: SqlExecutor): Promise<Observation[]> =>
-  rowsSchema.parse(await executor.queryRows('SELECT * FROM observation ORDER BY stationId, time'));
+  parseValidItems(observationSchema, await executor.queryRows('SELECT * FROM observation ORDER BY stationId, time'));
 
 /** Replaces an observation of the same station and time. */
 export const insertObservations = (executor: SqlExecutor, observations: Observation[]): Promise<void> =>
   insertOrReplaceRows(executor, 'observation', Object.keys(observationSchema.shape), observations);
 
 export const listObservationsSince = async (executor: SqlExecutor, stationId: string, start: Instant): Promise<Observation[]> =>
-  rowsSchema.parse(
+  parseValidItems(
+    observationSchema,
     await executor.queryRows('SELECT * FROM observation WHERE stationId = ? AND time >= ? ORDER BY time', [stationId, start]),
   );
 

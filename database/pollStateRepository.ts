@@ -1,13 +1,14 @@
 import {z} from 'zod';
 
-import {jsonColumnSchema, parseValidRows} from 'database/rows';
+import {jsonColumnSchema} from 'database/rows';
 import {PollState, pollStateSchema} from 'domain/stations/pollState';
 import {SqlExecutor} from 'services/Database';
+import {parseValidItems} from 'utils/parseValidItems';
 
 const rowSchema = z.object({stationId: z.string(), state: jsonColumnSchema.pipe(pollStateSchema)});
 
 export const getPollStatesByStationId = async (executor: SqlExecutor): Promise<Map<string, PollState>> => {
-  const rows = parseValidRows(rowSchema, await executor.queryRows('SELECT * FROM stationPollState'));
+  const rows = parseValidItems(rowSchema, await executor.queryRows('SELECT * FROM stationPollState'));
   return new Map(rows.map(({stationId, state}) => [stationId, state]));
 };
 

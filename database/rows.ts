@@ -1,6 +1,5 @@
 import {z} from 'zod';
 
-import {logger} from 'logging/logger';
 import {SqlExecutor, SqlValue} from 'services/Database';
 
 export const booleanColumnSchema = z.int().transform(value => value !== 0);
@@ -14,16 +13,6 @@ export const jsonColumnSchema = z.string().transform((text, context): unknown =>
     return z.NEVER;
   }
 });
-
-/** For cache tables, where a corrupt row is only a cache miss. */
-export const parseValidRows = <Row>(rowSchema: z.ZodType<Row>, rows: unknown[]): Row[] =>
-  rows.flatMap(row => {
-    const result = rowSchema.safeParse(row);
-    if (!result.success) {
-      logger.warn(`Ignoring an invalid row: ${z.prettifyError(result.error)}`);
-    }
-    return result.success ? [result.data] : [];
-  });
 
 /** `tableName` and the keys of `row` become SQL identifiers, so they must come from the code and never from input. */
 export const insertRow = (executor: SqlExecutor, tableName: string, row: Record<string, SqlValue>): Promise<void> => {

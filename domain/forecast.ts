@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 import {Provider} from 'domain/provider';
 import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
+import {instantSchema} from 'domain/time/instantSchema';
 
 export const MAX_FRESH_AGE_MS = 30 * MINUTE_MS;
 const MAX_MODEL_RUN_AGE_MS = 24 * HOUR_MS;
@@ -11,7 +12,7 @@ const measurementSchema = z.number().nullable();
 
 /** Covers the hour that starts at `time`. An unknown value is null. */
 const forecastHourSchema = z.object({
-  time: z.number(),
+  time: instantSchema,
   temp: measurementSchema,
   apparentTemp: measurementSchema,
   humidity: measurementSchema,
@@ -48,8 +49,8 @@ export type ForecastDay = z.infer<typeof forecastDaySchema>;
 
 export const forecastSchema = z.object({
   provider: z.string(),
-  fetchedAt: z.number(),
-  modelRunAt: z.number(),
+  fetchedAt: instantSchema,
+  modelRunAt: instantSchema,
   /** False if `weatherCode` cannot report thunderstorms. */
   hasThunderstormData: z.boolean(),
   hourly: z.array(forecastHourSchema),

@@ -1,11 +1,12 @@
 import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 
-import {jsonColumnSchema, parseValidRows} from 'database/rows';
+import {jsonColumnSchema} from 'database/rows';
 import {listWeatherSources, SERVER_KINDS} from 'dev/environment/serviceSwitches';
 import {clearWeatherCache} from 'dev/environment/weatherCache';
 import {Database} from 'services/Database';
 import {createEmitter} from 'utils/emitter';
+import {parseValidItems} from 'utils/parseValidItems';
 
 const devStateSchema = z.object({
   // A cache of unknown origin counts as sample weather.
@@ -30,7 +31,7 @@ export interface DevStore {
 
 const readState = async (database: Database): Promise<DevState> => {
   await database.executeScript('CREATE TABLE IF NOT EXISTS devState (id INTEGER PRIMARY KEY, state TEXT NOT NULL) STRICT');
-  const [row] = parseValidRows(rowSchema, await database.queryRows('SELECT state FROM devState'));
+  const [row] = parseValidItems(rowSchema, await database.queryRows('SELECT state FROM devState'));
   return row?.state ?? DEFAULT_STATE;
 };
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {ACTIVITY_IDS} from 'domain/activities/activityId';
 import {ActivityWindow, isLongWindow} from 'domain/activities/windows';
 import {DAY_MS, Instant, MINUTE_MS} from 'domain/time/instant';
+import {instantSchema} from 'domain/time/instantSchema';
 import {addDays, getInstantAt, getLocalDate, getMinuteOfDay} from 'domain/time/localDate';
 
 /** The longest window is a 25-hour day. */
@@ -11,18 +12,16 @@ const REMINDER_LEAD_MS = 30 * MINUTE_MS;
 const MORNING_START_MINUTE = 7 * 60;
 const EVENING_REMINDER_MINUTE = 20 * 60;
 
-const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
-
 /** A window that the user follows. It keeps the hours that it had then, whatever later forecasts say. */
 export const windowSubscriptionSchema = z
   .object({
     id: z.uuid(),
     locationId: z.uuid(),
     activityId: z.enum(ACTIVITY_IDS),
-    start: instantSchema,
-    end: instantSchema,
+    start: instantSchema.int(),
+    end: instantSchema.int(),
     /** Null if the window was followed too late for a reminder. */
-    reminderAt: instantSchema.nullable(),
+    reminderAt: instantSchema.int().nullable(),
   })
   .refine(({start, end}) => end > start && end - start <= MAX_DURATION_MS, {
     path: ['end'],

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {positionSchema} from 'domain/position';
 import {Instant} from 'domain/time/instant';
+import {instantSchema} from 'domain/time/instantSchema';
 
 export const HAZARD_KINDS = ['storm', 'alert', 'fire', 'flood', 'earthquake'] as const;
 export type HazardKind = (typeof HAZARD_KINDS)[number];
@@ -27,8 +28,8 @@ export const hazardSchema = z.object({
   title: z.string(),
   severity: z.enum(SEVERITIES),
   /** Can be in the future. */
-  start: z.number(),
-  end: z.number().nullable(),
+  start: instantSchema,
+  end: instantSchema.nullable(),
   geometry: geometrySchema,
   /** The point itself, or a point inside the area. */
   marker: positionSchema,

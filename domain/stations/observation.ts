@@ -1,10 +1,12 @@
 import {z} from 'zod';
 
+import {instantSchema} from 'domain/time/instantSchema';
+
 const measurementSchema = z.number().nullable();
 
 export const observationSchema = z.object({
   stationId: z.uuid(),
-  time: z.int(),
+  time: instantSchema.int(),
   temp: measurementSchema,
   humidity: measurementSchema,
   /** At sea level. */
