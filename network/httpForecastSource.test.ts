@@ -9,7 +9,7 @@ const RESPONSE_BODY = {
   modelRunAt: '2025-06-01T00:00:00Z',
   timezone: 'Europe/Lisbon',
   hasThunderstormData: true,
-  hourly: [{...createForecastHour(), time: '2025-06-01T07:00:00Z'}],
+  hourly: [{...createForecastHour(), time: '2025-06-01T07:00:00Z', pollen: 3}],
   daily: [],
 };
 
@@ -34,4 +34,10 @@ it('converts times to Unix milliseconds', async () => {
   const {forecast} = await requestForecast();
 
   expect(forecast.hourly[0].time).toBe(1_748_761_200_000);
+});
+
+it('ignores a field of a newer server', async () => {
+  const {forecast} = await requestForecast();
+
+  expect(forecast.hourly[0]).not.toHaveProperty('pollen');
 });

@@ -51,3 +51,43 @@ it('converts strikes and their coverage', async () => {
 
   expect(await source.listStrikes(BOX)).toEqual({strikes: [{...strike, time: 1780322400000}], coverage: 'current'});
 });
+
+describe('a response of a newer server', () => {
+  it.each([
+    ['an unknown field', {urgency: 'immediate'}, {}],
+    ['an unknown kind as an alert', {kind: 'tsunami'}, {kind: 'alert'}],
+    ['an unknown severity as severe', {severity: 'catastrophic'}, {severity: 'severe'}],
+    ['an unknown geometry at its marker', {geometry: {type: 'LineString'}}, {geometry: {type: 'Point', coordinates: [-9.1, 38.9]}}],
+  ])('lists a hazard with %s', async (_, fields, expectedFields) => {
+    const {source} = await createSource({hazards: [{...HAZARD_BODY, ...fields}], coverage: COVERAGE_BODY});
+
+    expect((await source.list(BOX)).hazards).toEqual([createHazard(expectedFields)]);
+  });
+
+  it('keeps the readable hazards, and reports the coverage as incomplete', async () => {
+    const {source} = await createSource({hazards: [{id: 'unreadable'}, HAZARD_BODY], coverage: COVERAGE_BODY});
+
+    expect(await source.list(BOX)).toEqual({
+      hazards: [createHazard()],
+      coverage: {storm: 'incomplete', alert: 'stale', fire: 'incomplete', flood: 'incomplete', earthquake: 'incomplete'},
+    });
+  });
+
+  it('reads an unknown coverage status as incomplete, and ignores the coverage of an unknown kind', async () => {
+    const {source} = await createSource({hazards: [], coverage: {...COVERAGE_BODY, alert: {status: 'partial'}, tsunami: CURRENT}});
+
+    expect((await source.list(BOX)).coverage).toEqual({
+      storm: 'current',
+      alert: 'incomplete',
+      fire: 'current',
+      flood: 'current',
+      earthquake: 'current',
+    });
+  });
+
+  it('reads an unknown lightning coverage status as incomplete', async () => {
+    const {source} = await createSource({strikes: [], coverage: {status: 'partial'}});
+
+    expect((await source.listStrikes(BOX)).coverage).toBe('incomplete');
+  });
+});

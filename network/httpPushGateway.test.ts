@@ -192,3 +192,16 @@ describe('the stream', () => {
     expect(server.socketServer.clients.size).toBe(0);
   });
 });
+
+it.each([
+  ['with an unknown severity and field', [{...createNotification('a'), severity: 'catastrophic', sound: 'siren'}], null],
+  ['after an unreadable one', [{id: 'unreadable'}, createNotification('a')], 'moderate'],
+])('delivers a message %s', async (_, notifications, expectedSeverity) => {
+  await gateway.register('home', PREFERENCES);
+  server.notifications = notifications;
+  const handleMessage = jest.fn().mockResolvedValue(true);
+
+  await gateway.deliverPendingMessages(handleMessage);
+
+  expect(handleMessage.mock.calls).toMatchObject([[{id: 'a', severity: expectedSeverity}]]);
+});

@@ -10,15 +10,17 @@ import {PushGateway, PushMessageHandler} from 'services/PushGateway';
 import {convertToFailure} from 'services/ServiceError';
 import {Acknowledgement, SubscriptionSettings} from 'types/generated';
 import {zNotification} from 'types/generated/zod.gen';
+import {parseValidItems} from 'utils/parseValidItems';
 
 const SUBPROTOCOL = 'clearspell.v1';
 
-const messageSchema = zNotification.transform((message): PushMessage => ({
+// A severity that a newer server has added counts as unknown.
+const messageSchema = zNotification.extend({severity: zNotification.shape.severity.catch(null)}).transform((message): PushMessage => ({
   ...message,
   start: Date.parse(message.start),
   expiresAt: Date.parse(message.expiresAt),
 }));
-const messageListSchema = z.object({notifications: messageSchema.array()});
+const messageListSchema = z.object({notifications: z.unknown().array()});
 // A network's sign-in page also has a success status, and must not count as a confirmation.
 const emptyResponseSchema = z.literal('').nullish();
 
@@ -96,7 +98,7 @@ export const createHttpPushGateway = (client: ServerClient, services: Installati
       const installation = await findInstallation();
       if (installation) {
         const {notifications} = await sendAuthorizedRequest(installation, {url: '/notifications'}, messageListSchema);
-        await deliverMessages(installation, notifications, handleMessage);
+        await deliverMessages(installation, parseValidItems(messageSchema, notifications), handleMessage);
       }
     },
 

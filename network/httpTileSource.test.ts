@@ -19,7 +19,7 @@ const createSource = async () => {
     createLayer('radar', ['13:50', '14:00']),
     createLayer('wind', ['14:00', '15:00']),
     createLayer('waves', ['14:00'], false),
-    createLayer('layerOfALaterVersion', ['14:00']),
+    {...createLayer('layerOfALaterVersion', ['14:00']), legend: null},
   ];
   const {url, requestPaths} = await startLoopbackServer((request, response) =>
     sendJson(response, 200, request.url.includes('/value') ? {value: 2.5, windDir: null, isSnow: false} : {layers}),

@@ -1,10 +1,16 @@
+import {z} from 'zod';
+
 import {formatBoundingBox} from 'domain/map/boundingBox';
 import {LayerFrame, selectFrame, TileLayerName} from 'domain/map/mapLayer';
 import {roundPosition} from 'domain/position';
 import {ServerClient} from 'network/serverClient';
 import {TileSource} from 'services/TileSource';
 import {GetLayerValueData, LayerList, ListLayersData} from 'types/generated';
-import {zGetLayerValueResponse, zListLayersResponse} from 'types/generated/zod.gen';
+import {zGetLayerValueResponse, zLayer} from 'types/generated/zod.gen';
+import {parseValidItems} from 'utils/parseValidItems';
+
+// A layer that a newer server has added can have another shape.
+const layerListSchema = z.object({layers: z.array(z.unknown()).transform(layers => parseValidItems(zLayer, layers))});
 
 const listAvailableFrames = ({layers}: LayerList, layerName: TileLayerName, baseUrl: string): LayerFrame[] =>
   layers
@@ -28,7 +34,7 @@ export const createHttpTileSource = (client: ServerClient): TileSource => {
     const params: ListLayersData['query'] = {bbox};
     const request =
       pendingRequests.get(bbox) ??
-      client.sendRequest({url: '/layers', params}, zListLayersResponse).finally(() => pendingRequests.delete(bbox));
+      client.sendRequest({url: '/layers', params}, layerListSchema).finally(() => pendingRequests.delete(bbox));
     pendingRequests.set(bbox, request);
     return request;
   };

@@ -35,6 +35,10 @@ describe('hasThunderstorm', () => {
   it('is unknown when the model cannot report thunderstorms', () => {
     expect(createTestInputs({forecast: {hasThunderstormData: false}}).hours[0].hasThunderstorm).toBeNull();
   });
+
+  it('is unknown for an unknown weather code', () => {
+    expect(createTestInputs({scenario: () => ({weatherCode: 97})}).hours[0].hasThunderstorm).toBeNull();
+  });
 });
 
 describe('hasSevereAlert', () => {

@@ -35,5 +35,5 @@ export const computeThunderstormRisk = ({hourly, hasThunderstormData}: Forecast,
   if (hourly.slice(Math.max(0, index - 1), index + 2).some(hour => hasCondition(hour, 'thunderstorm'))) {
     return 1;
   }
-  return hasThunderstormData && hourly[index]?.weatherCode !== null ? 0 : null;
+  return hasThunderstormData && getCondition(hourly[index]?.weatherCode ?? null, false) !== null ? 0 : null;
 };

@@ -45,3 +45,7 @@ it('shows an unknown kind as an alert that opens the location', () => {
     target: {type: 'location', locationId: 'home'},
   });
 });
+
+it('does not describe an unknown kind with a distance as lightning', () => {
+  expect(createNotification({kind: 'wildfire', title: 'Fire 8 km away', distanceKm: 8}).title).toBe('Sintra: Fire 8 km away');
+});

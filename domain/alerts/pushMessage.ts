@@ -37,8 +37,8 @@ export const isSubscribedTo = ({official, lightningKm}: AlertChoices, kind: stri
   kind === 'lightning' ? lightningKm !== null : official;
 
 /** The server's title gives a distance in kilometres. */
-const formatTitle = ({title, distanceKm}: PushMessage, units: Units): string =>
-  distanceKm === undefined ? title : `Lightning about ${formatDistanceKm(Math.max(distanceKm, 1), units)} away`;
+const formatTitle = ({kind, title, distanceKm}: PushMessage, units: Units): string =>
+  kind !== 'lightning' || distanceKm === undefined ? title : `Lightning about ${formatDistanceKm(Math.max(distanceKm, 1), units)} away`;
 
 /** The body names the time, because a closed app can show the notification late. */
 export const createPushNotification = (

@@ -16,6 +16,9 @@ const MAX_REPORT_AGE_MS = 2 * HAZARD_REFRESH_INTERVAL_MS;
 const coverageStatusSchema = z.enum(['none', 'current', 'incomplete', 'stale']);
 export type CoverageStatus = z.infer<typeof coverageStatusSchema>;
 
+/** The status of a feed after one of its hazards has been omitted. */
+export const markCoverageIncomplete = (status: CoverageStatus): CoverageStatus => (status === 'current' ? 'incomplete' : status);
+
 export const hazardCoverageSchema = z.record(z.enum(HAZARD_KINDS), coverageStatusSchema);
 export type HazardCoverage = z.infer<typeof hazardCoverageSchema>;
 

@@ -34,8 +34,8 @@ export const receivePushMessage = async (services: Services, dispatch: ApiDispat
     return false;
   }
 
-  const {start: time, distanceKm} = message;
-  if (distanceKm !== undefined) {
+  const {kind, start: time, distanceKm} = message;
+  if (kind === 'lightning' && distanceKm !== undefined) {
     await showLightningNotification(services, notification, {locationId: location.id, source: 'server', time, distanceKm});
     return true;
   }
