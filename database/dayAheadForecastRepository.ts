@@ -1,6 +1,7 @@
 import {insertOrReplaceRows} from 'database/bulkInsert';
 import {findLocation} from 'database/locationRepository';
 import {HOUR_OFFSET_SQL, NEAREST_HOUR_SQL} from 'database/observationRepository';
+import {getRetentionTime} from 'database/retentionTime';
 import {Forecast} from 'domain/forecast';
 import {DayAheadForecast, dayAheadForecastSchema, selectDayAheadForecasts} from 'domain/stations/dayAheadForecast';
 import {MAX_HOUR_OFFSET_MS, ProviderAccuracy, providerAccuracySchema, RETENTION_MS} from 'domain/stations/providerAccuracy';
@@ -26,7 +27,7 @@ export const recordDayAheadForecast = async (transaction: SqlExecutor, locationI
   }
   await transaction.runStatement('DELETE FROM dayAheadForecast WHERE locationId = ? AND time < ?', [
     locationId,
-    forecast.fetchedAt - RETENTION_MS,
+    (await getRetentionTime(transaction, forecast.fetchedAt)) - RETENTION_MS,
   ]);
 };
 

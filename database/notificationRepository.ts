@@ -1,3 +1,4 @@
+import {getRetentionTime} from 'database/retentionTime';
 import {insertRow} from 'database/rows';
 import {NearbyStrike, nearbyStrikeSchema} from 'domain/alerts/nearbyStrike';
 import {DAY_MS, Instant} from 'domain/time/instant';
@@ -11,7 +12,8 @@ export const hasShownNotification = async (executor: SqlExecutor, id: string): P
   (await executor.queryRows('SELECT 1 FROM shownNotification WHERE id = ?', [id])).length > 0;
 
 export const insertShownNotification = async (transaction: SqlExecutor, id: string, shownAt: Instant): Promise<void> => {
-  await transaction.runStatement('DELETE FROM shownNotification WHERE shownAt < ?', [shownAt - SHOWN_NOTIFICATION_RETENTION_MS]);
+  const retentionTime = await getRetentionTime(transaction, shownAt);
+  await transaction.runStatement('DELETE FROM shownNotification WHERE shownAt < ?', [retentionTime - SHOWN_NOTIFICATION_RETENTION_MS]);
   await insertRow(transaction, 'shownNotification', {id, shownAt});
 };
 

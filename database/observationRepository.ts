@@ -1,7 +1,7 @@
 import {insertOrReplaceRows} from 'database/bulkInsert';
 import {Observation, observationSchema} from 'domain/stations/observation';
 import {RETENTION_MS} from 'domain/stations/providerAccuracy';
-import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
+import {HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instant';
 import {SqlExecutor} from 'services/Database';
 import {parseValidItems} from 'utils/parseValidItems';
 
@@ -20,10 +20,14 @@ export const listObservations = async (executor: SqlExecutor): Promise<Observati
 export const insertObservations = (executor: SqlExecutor, observations: Observation[]): Promise<void> =>
   insertOrReplaceRows(executor, 'observation', Object.keys(observationSchema.shape), observations);
 
-export const listObservationsSince = async (executor: SqlExecutor, stationId: string, start: Instant): Promise<Observation[]> =>
+export const listObservationsInRange = async (executor: SqlExecutor, stationId: string, {start, end}: TimeRange): Promise<Observation[]> =>
   parseValidItems(
     observationSchema,
-    await executor.queryRows('SELECT * FROM observation WHERE stationId = ? AND time >= ? ORDER BY time', [stationId, start]),
+    await executor.queryRows('SELECT * FROM observation WHERE stationId = ? AND time >= ? AND time < ? ORDER BY time', [
+      stationId,
+      start,
+      end,
+    ]),
   );
 
 export const deleteObservations = (executor: SqlExecutor, stationId: string): Promise<void> =>
@@ -33,7 +37,7 @@ export const deleteObservations = (executor: SqlExecutor, stationId: string): Pr
  * Keeps the newest observation of every 5 minutes for the charts, and before that the one nearest to each hour for provider accuracy.
  * With min(), SQLite takes the other selected columns from the row that has the minimum.
  */
-export const pruneObservations = (executor: SqlExecutor, stationId: string, now: Instant): Promise<void> =>
+export const pruneObservations = (executor: SqlExecutor, stationId: string, retentionTime: Instant): Promise<void> =>
   executor.runStatement(
     `DELETE FROM observation WHERE stationId = ?1 AND time NOT IN (
        SELECT max(time) FROM observation WHERE stationId = ?1 AND time >= ?2 GROUP BY time / ${FINE_RESOLUTION_MS}
@@ -43,5 +47,5 @@ export const pruneObservations = (executor: SqlExecutor, stationId: string, now:
          WHERE stationId = ?1 AND time < ?2 AND time >= ?3 GROUP BY ${NEAREST_HOUR_SQL}
        )
      )`,
-    [stationId, now - FINE_RESOLUTION_DURATION_MS, now - RETENTION_MS],
+    [stationId, retentionTime - FINE_RESOLUTION_DURATION_MS, retentionTime - RETENTION_MS],
   );

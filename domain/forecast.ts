@@ -1,7 +1,7 @@
-import {maxBy} from 'es-toolkit';
 import {z} from 'zod';
 
 import {Provider} from 'domain/provider';
+import {findLatestFetched, getAgeMs} from 'domain/time/age';
 import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 import {instantSchema} from 'domain/time/instantSchema';
 
@@ -58,8 +58,7 @@ export const forecastSchema = z.object({
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
-/** The absolute value makes a forecast stale when the clock was set back after it was fetched. */
-export const isForecastStale = ({fetchedAt}: Forecast, now: Instant): boolean => Math.abs(now - fetchedAt) > MAX_FRESH_AGE_MS;
+export const isForecastStale = ({fetchedAt}: Forecast, now: Instant): boolean => getAgeMs(fetchedAt, now) > MAX_FRESH_AGE_MS;
 
 export const isModelRunOutdated = ({modelRunAt}: Forecast, now: Instant): boolean => now - modelRunAt > MAX_MODEL_RUN_AGE_MS;
 
@@ -78,7 +77,7 @@ export const selectProviderForecasts = (forecasts: Forecast[], providers: Provid
  * `forecasts` wins unless its last request failed.
  */
 export const selectPrimaryForecast = (forecasts: Forecast[], now: Instant): Forecast | undefined =>
-  maxBy(
+  findLatestFetched(
     forecasts.filter(({hourly}) => hourly.some(hour => hour.time + HOUR_MS > now)),
-    forecast => forecast.fetchedAt,
+    now,
   );

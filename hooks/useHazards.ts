@@ -1,9 +1,10 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
-import {compact, isEqual, maxBy} from 'es-toolkit';
+import {compact, isEqual} from 'es-toolkit';
 import {useMemo} from 'react';
 
 import {hasHazardEnded, Hazard} from 'domain/hazards/hazard';
 import {getCoverageAt, HAZARD_REFRESH_INTERVAL_MS, HazardArea, HazardCoverage} from 'domain/hazards/hazardReport';
+import {findLatestFetched} from 'domain/time/age';
 import {Instant} from 'domain/time/instant';
 import {useNow} from 'hooks/useNow';
 import {usePeriodicRefresh} from 'hooks/usePeriodicRefresh';
@@ -35,7 +36,7 @@ export const useHazards = (area: HazardArea | null, isActive: boolean = true): H
     candidate => area && (area.locationId === null || isEqual(candidate.boundingBox, area.boundingBox)),
   );
   // The background task can have cached a report since the last successful request.
-  const report = query.error ? maxBy(reports, ({fetchedAt}) => fetchedAt) : reports[0];
+  const report = query.error ? findLatestFetched(reports, now) : reports[0];
   const hazards = useMemo(() => report?.hazards.filter(hazard => !hasHazardEnded(hazard, now)) ?? [], [report, now]);
 
   return {

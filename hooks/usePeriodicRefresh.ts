@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {getAgeMs} from 'domain/time/age';
 import {floorToMinute, Instant} from 'domain/time/instant';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useNow} from 'hooks/useNow';
@@ -21,8 +22,8 @@ export const usePeriodicRefresh = (
   const fetchedAt = currentData?.fetchedAt;
 
   const refetchIfDue = useEffectEvent(() => {
-    // `now` is a whole minute. The absolute value covers a clock that was set back.
-    const isExpired = fetchedAt !== undefined && Math.abs(now - floorToMinute(fetchedAt)) >= intervalMs;
+    // `now` is a whole minute.
+    const isExpired = fetchedAt !== undefined && getAgeMs(floorToMinute(fetchedAt), now) >= intervalMs;
     if (isExpired || error !== undefined) {
       refetch();
     }

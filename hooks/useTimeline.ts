@@ -4,6 +4,7 @@ import {BoundingBox} from 'domain/map/boundingBox';
 import {MapLayerId} from 'domain/map/mapLayer';
 import {Timeline, TIMELINE_RADIUS_MS} from 'domain/map/timeline';
 import {RADAR_REFRESH_INTERVAL_MS} from 'domain/nowcast/nowcast';
+import {getAgeMs} from 'domain/time/age';
 import {MINUTE_MS} from 'domain/time/instant';
 import {useNow} from 'hooks/useNow';
 import {usePeriodicRefresh} from 'hooks/usePeriodicRefresh';
@@ -25,6 +26,6 @@ export const useTimeline = (layerId: MapLayerId, boundingBox: BoundingBox | null
   const query = useGetTimelineQuery(boundingBox ? {layerId, boundingBox} : skipToken);
   usePeriodicRefresh(query, layerId === 'lightning' ? LIGHTNING_REFRESH_INTERVAL_MS : RADAR_REFRESH_INTERVAL_MS, isActive);
 
-  const isUsable = query.data?.layerId === layerId && now - query.data.fetchedAt < TIMELINE_RADIUS_MS;
+  const isUsable = query.data?.layerId === layerId && getAgeMs(query.data.fetchedAt, now) < TIMELINE_RADIUS_MS;
   return {timeline: isUsable ? query.data : undefined, failure: query.error as Failure | undefined, refresh: query.refetch};
 };

@@ -10,6 +10,7 @@ import {runBackgroundTask} from 'store/backgroundTask';
 import {syncWindowNotifications} from 'store/windowNotifications';
 import {RAIN} from 'tests/support/activityPlans';
 import {createTestServices} from 'tests/support/testServices';
+import {createTestSubscription} from 'tests/support/windowSubscriptions';
 
 jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
 
@@ -21,17 +22,9 @@ const receiveForecast = async (services, scenario) => {
   await runBackgroundTask(services);
 };
 
-/** Tomorrow's run from 07:00 to 10:00 in Lisbon. */
 const createSubscribedServices = async () => {
   const services = createTestServices();
-  await saveWindowSubscription(services.database, {
-    id: services.createUuid(),
-    locationId: (await saveLocation(services)).id,
-    activityId: 'run',
-    start: Date.parse('2026-06-02T07:00+01:00'),
-    end: Date.parse('2026-06-02T10:00+01:00'),
-    reminderAt: Date.parse('2026-06-02T06:30+01:00'),
-  });
+  await saveWindowSubscription(services.database, createTestSubscription((await saveLocation(services)).id));
   await receiveForecast(services, clearMorning);
   return services;
 };
@@ -127,11 +120,11 @@ it('cancels the reminder of a deleted location', async () => {
   expect(listTitlesAfterOneDay(services)).toEqual([]);
 });
 
-it('deletes a subscription that has ended', async () => {
+it('deletes a subscription that ended before the newest model run', async () => {
   const services = await createSubscribedServices();
 
   services.clock.advanceTime(2 * DAY_MS);
-  await syncWindowNotifications(services);
+  await receiveForecast(services, clearMorning);
 
   expect(await listWindowSubscriptions(services.database)).toEqual([]);
 });

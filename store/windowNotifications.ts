@@ -4,6 +4,7 @@ import {compact, difference, isEqual, Mutex} from 'es-toolkit';
 import {listActivities} from 'database/activityRepository';
 import {findHazardReport} from 'database/hazardRepository';
 import {hasShownNotification} from 'database/notificationRepository';
+import {getRetentionTime} from 'database/retentionTime';
 import {deleteEndedWindowSubscriptions, listWindowSubscriptions} from 'database/windowSubscriptionRepository';
 import {getActivity} from 'domain/activities/activity';
 import {planActivity} from 'domain/activities/plan';
@@ -108,10 +109,13 @@ const applyWindowNotifications = async (services: Services, notifications: Windo
 export const syncWindowNotifications = async (services: Services): Promise<void> => {
   await syncMutex.acquire();
   try {
-    await deleteEndedWindowSubscriptions(services.database, services.clock.getTime());
-    const subscriptions = await listWindowSubscriptions(services.database);
+    const {clock, database} = services;
+    const now = clock.getTime();
+    const subscriptions = (await listWindowSubscriptions(database)).filter(({end}) => end > now);
     const notifications = await Promise.all(subscriptions.map(subscription => readWindowNotification(services, subscription)));
     await applyWindowNotifications(services, compact(notifications));
+    // This write comes last, so that a full disk does not prevent the notifications.
+    await deleteEndedWindowSubscriptions(database, await getRetentionTime(database, now));
   } finally {
     syncMutex.release();
   }

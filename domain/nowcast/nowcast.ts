@@ -1,3 +1,4 @@
+import {getAgeMs} from 'domain/time/age';
 import {Instant, MINUTE_MS} from 'domain/time/instant';
 
 export const NOWCAST_STEP_MS = 5 * MINUTE_MS;
@@ -21,4 +22,4 @@ export interface Nowcast {
   steps: NowcastStep[];
 }
 
-export const isNowcastCurrent = ({observedAt}: Nowcast, now: Instant): boolean => Math.abs(now - observedAt) <= MAX_OBSERVATION_AGE_MS;
+export const isNowcastCurrent = ({observedAt}: Nowcast, now: Instant): boolean => getAgeMs(observedAt, now) <= MAX_OBSERVATION_AGE_MS;

@@ -3,6 +3,7 @@ import {sortBy} from 'es-toolkit';
 import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {PollState, StationOverview} from 'domain/stations/pollState';
 import {STATION_KINDS} from 'domain/stations/station';
+import {getAgeMs} from 'domain/time/age';
 import {DAY_MS, floorToMinute, HOUR_MS, Instant, MINUTE_MS, TimeRange} from 'domain/time/instant';
 
 /** For each kind. A poll sends at most three requests, and both cloud services throttle at about 30 a minute. */
@@ -11,8 +12,7 @@ const MIN_MANUAL_POLL_INTERVAL_MS = 10_000;
 const MIN_HISTORY_INTERVAL_MS = HOUR_MS;
 const MIN_GAP_MS = 30 * MINUTE_MS;
 
-/** The absolute value covers a clock that was set back. */
-const getElapsedMs = (time: Instant | null, now: Instant): number => (time === null ? Infinity : Math.abs(now - time));
+const getElapsedMs = (time: Instant | null, now: Instant): number => (time === null ? Infinity : getAgeMs(time, now));
 
 /** Compares whole minutes, so that the jitter of a timer that fires once a minute skips no poll. */
 export const listDueStations = (overviews: StationOverview[], now: Instant): StationOverview[] =>

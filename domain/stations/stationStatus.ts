@@ -4,6 +4,7 @@ import {capitalize} from 'es-toolkit';
 import {STATION_KIND_DEFINITIONS} from 'domain/stations/kinds';
 import {PollState, StationOverview} from 'domain/stations/pollState';
 import {StationKind} from 'domain/stations/station';
+import {getAgeMs} from 'domain/time/age';
 import {Instant, MINUTE_MS} from 'domain/time/instant';
 
 const MAX_LIVE_AGE_MS = 15 * MINUTE_MS;
@@ -20,12 +21,14 @@ export const getDisplayStatus = ({station, pollState: {failure, reading}}: Stati
   if (station.status === 'unverified' || reading === null) {
     return failure === null ? 'connecting' : 'unverified';
   }
-  return failure === null && now - reading.observation.time <= MAX_LIVE_AGE_MS ? 'live' : 'delayed';
+  return failure === null && getAgeMs(reading.observation.time, now) <= MAX_LIVE_AGE_MS ? 'live' : 'delayed';
 };
 
-/** "just now" or "5 minutes ago" */
+/** "just now", "5 minutes ago" or, if the phone's clock is far behind, "in 3 hours" */
 export const formatAge = (time: Instant, now: Instant): string =>
-  now - time < MINUTE_MS ? 'just now' : formatDistanceStrict(time, now, {addSuffix: true, roundingMethod: 'floor'});
+  now - time < MINUTE_MS && time - now <= MAX_LIVE_AGE_MS
+    ? 'just now'
+    : formatDistanceStrict(time, now, {addSuffix: true, roundingMethod: 'floor'});
 
 export const describeFailure = (failure: NonNullable<PollState['failure']>, kind: StationKind): {title: string; description: string} => ({
   title: capitalize(failure),

@@ -1,11 +1,12 @@
 import {NearbyStrike} from 'domain/alerts/nearbyStrike';
 import {StationLightning, StationReading} from 'domain/stations/reading';
+import {getAgeMs} from 'domain/time/age';
 import {HOUR_MS, Instant, MINUTE_MS} from 'domain/time/instant';
 
 const MAX_NEW_STRIKE_AGE_MS = 15 * MINUTE_MS;
 const MAX_ACTIVE_STRIKE_AGE_MS = HOUR_MS;
 
-const isRecent = (time: Instant, now: Instant): boolean => Math.abs(now - time) <= MAX_NEW_STRIKE_AGE_MS;
+const isRecent = (time: Instant, now: Instant): boolean => getAgeMs(time, now) <= MAX_NEW_STRIKE_AGE_MS;
 
 /** The strike of the last few minutes that `reading` has and `previousReading` lacks. */
 export const findNewStrike = (
@@ -27,4 +28,4 @@ export const findNewStrike = (
 
 /** The distance of the last strike, unless it is so old that its storm has passed. */
 export const findActiveStrikeKm = ({km, lastStrike}: StationLightning, now: Instant): number | null =>
-  lastStrike !== null && Math.abs(now - lastStrike) <= MAX_ACTIVE_STRIKE_AGE_MS ? km : null;
+  lastStrike !== null && getAgeMs(lastStrike, now) <= MAX_ACTIVE_STRIKE_AGE_MS ? km : null;

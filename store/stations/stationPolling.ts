@@ -1,5 +1,6 @@
 import {deleteObservations, insertObservations, pruneObservations} from 'database/observationRepository';
 import {savePollState} from 'database/pollStateRepository';
+import {getRetentionTime} from 'database/retentionTime';
 import {updateStation} from 'database/stationRepository';
 import {requiresKeys} from 'domain/stations/kinds';
 import {StationConnection} from 'domain/stations/kinds/StationKindDefinition';
@@ -31,7 +32,7 @@ const runIfUnchanged = <Result>(
 const saveObservations = async (transaction: SqlExecutor, stationId: string, observations: Observation[], now: Instant): Promise<void> => {
   if (observations.length > 0) {
     await insertObservations(transaction, observations);
-    await pruneObservations(transaction, stationId, now);
+    await pruneObservations(transaction, stationId, await getRetentionTime(transaction, now));
   }
 };
 

@@ -1,5 +1,5 @@
 import {listProviderAccuracies} from 'database/dayAheadForecastRepository';
-import {listObservationsSince} from 'database/observationRepository';
+import {listObservationsInRange} from 'database/observationRepository';
 import {getPollStatesByStationId, savePollState} from 'database/pollStateRepository';
 import {scheduleSecretCleanup} from 'database/secretCleanupRepository';
 import {deleteStation, insertStation, linkStation, updateStation} from 'database/stationRepository';
@@ -27,7 +27,7 @@ export const stationsApi = api.enhanceEndpoints({addTagTypes: ['Station']}).inje
     /** The observations that a chart can show. */
     listObservations: build.query<Observation[], string>({
       queryFn: createQueryFn(({clock, database}, stationId) =>
-        listObservationsSince(database, stationId, getStationChartRange(clock.getTime()).start),
+        listObservationsInRange(database, stationId, getStationChartRange(clock.getTime())),
       ),
       providesTags: ['Location', 'Station'],
     }),
