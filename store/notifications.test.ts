@@ -33,6 +33,16 @@ describe('showNotificationOnce', () => {
     expect(listShownIds(services)).toEqual(['first']);
   });
 
+  it('does not repeat a notification in a new process', async () => {
+    const services = createTestServices();
+    await showNotificationOnce(services, notification);
+    const restartedServices = {...createTestServices(), database: services.database};
+
+    await showNotificationOnce(restartedServices, notification);
+
+    expect(listShownIds(restartedServices)).toEqual([]);
+  });
+
   it('does not repeat a notification that was shown but not recorded', async () => {
     const services = createTestServices();
     await services.notifier.showNotification(notification);

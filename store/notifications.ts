@@ -1,8 +1,14 @@
+import {memoize} from 'es-toolkit';
+
 import {findNotifiedStrike, hasShownNotification, insertShownNotification, saveNotifiedStrike} from 'database/notificationRepository';
 import {isLightningNotificationDue, NearbyStrike} from 'domain/alerts/nearbyStrike';
 import {LocalNotification} from 'domain/notifications/localNotification';
 import {Services} from 'services';
 import {SqlExecutor} from 'services/Database';
+import {Notifier} from 'services/Notifier';
+
+/** The ids that this process has shown. On a full disk, they are the only record that prevents a repeat at every sync. */
+const getShownIds = memoize<(notifier: Notifier) => Set<string>>(() => new Set());
 
 /**
  * Returns whether the id was new. The transaction keeps the app and the background task from both showing the notification.
@@ -13,12 +19,14 @@ const showNewNotification = async (
   {clock, notifier}: Services,
   notification: LocalNotification,
 ): Promise<boolean> => {
-  if (await hasShownNotification(transaction, notification.id)) {
+  const shownIds = getShownIds(notifier);
+  if (shownIds.has(notification.id) || (await hasShownNotification(transaction, notification.id))) {
     return false;
   }
   if (!(await notifier.listPresentedIds()).includes(notification.id)) {
     await notifier.showNotification(notification);
   }
+  shownIds.add(notification.id);
   await insertShownNotification(transaction, notification.id, clock.getTime());
   return true;
 };
