@@ -22,12 +22,18 @@ const listTrackedEvents = async (actions, services = createTestServices()) => {
   return services.analytics.trackedEvents;
 };
 
-it.each([
+describe.each([
   ['a search result', locationsApi.endpoints.addLocation.initiate({...TOWNS.lisbon, isCurrent: false})],
   ['the current location', currentLocationApi.endpoints.addCurrentLocation.initiate()],
   ['a map point', mapApi.endpoints.savePoint.initiate({name: 'Summit', position: {lat: 38.79, lon: -9.39}})],
-])('tracks the addition of %s without its name or coordinates', async (_, action) => {
-  expect(await listTrackedEvents([action])).toEqual([{name: 'location_added'}]);
+])('adding %s', (_, action) => {
+  it('is tracked without its name or coordinates', async () => {
+    expect(await listTrackedEvents([action])).toEqual([{name: 'location_added'}]);
+  });
+
+  it('is not tracked again when it is already saved', async () => {
+    expect(await listTrackedEvents([action, action])).toHaveLength(1);
+  });
 });
 
 it('tracks only the listed screens', async () => {

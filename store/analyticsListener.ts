@@ -29,16 +29,16 @@ const matchScreenViewed =
   action =>
     reportScreenViewed.match(action) && action.payload === routeName;
 
+/** The payload is false if the location was saved already. */
+const matchLocationChosen = isAnyOf(
+  locationsApi.endpoints.addLocation.matchFulfilled,
+  currentLocationApi.endpoints.addCurrentLocation.matchFulfilled,
+  mapApi.endpoints.savePoint.matchFulfilled,
+);
+
 const EVENT_TRIGGERS: [AnalyticsEvent['name'], ActionPredicate][] = [
   ['app_opened', reportAppOpened.match],
-  [
-    'location_added',
-    isAnyOf(
-      locationsApi.endpoints.addLocation.matchFulfilled,
-      currentLocationApi.endpoints.addCurrentLocation.matchFulfilled,
-      mapApi.endpoints.savePoint.matchFulfilled,
-    ),
-  ],
+  ['location_added', action => matchLocationChosen(action) && action.payload],
   ['location_deleted', locationsApi.endpoints.deleteLocation.matchFulfilled],
   ['dashboard_saved', dashboardsApi.endpoints.saveDashboard.matchFulfilled],
   ['station_added', stationsApi.endpoints.addStation.matchFulfilled],

@@ -16,7 +16,8 @@ const geocodeLocation = async (location: NewLocation, {geocoder}: Services): Pro
   return {...location, nearestTown: name, timezone, elevation};
 };
 
-const addCurrentLocation = async (services: Services): Promise<null> => {
+/** Returns whether the location is new. */
+const addCurrentLocation = async (services: Services): Promise<boolean> => {
   const permission = await services.positionSource.requestPermission();
   if (permission !== 'granted') {
     throw new ServiceError('unauthorized', `The location permission is ${permission}`);
@@ -24,14 +25,13 @@ const addCurrentLocation = async (services: Services): Promise<null> => {
   const deviceLocation = await readDeviceLocation(services);
   // If the server is unreachable, updateCurrentLocation geocodes the location later.
   const location = await geocodeLocation(deviceLocation, services).catch(() => deviceLocation);
-  await services.database.runTransaction(async transaction => {
+  return services.database.runTransaction(async transaction => {
     const savedLocation = await findCurrentLocation(transaction);
     if (savedLocation && hasMoved(savedLocation, location)) {
       await moveCurrentLocation(transaction, location);
     }
-    await addLocation(transaction, location, services);
+    return addLocation(transaction, location, services);
   });
-  return null;
 };
 
 /** Returns whether the location changed. Offline, geocoding fails first, so walking out of signal does not delete the cached forecast. */
@@ -52,7 +52,7 @@ const updateCurrentLocation = async (services: Services): Promise<boolean> => {
 export const currentLocationApi = api.injectEndpoints({
   endpoints: build => ({
     /** Requests the permission, then saves and selects the current location. */
-    addCurrentLocation: build.mutation<null, void>({
+    addCurrentLocation: build.mutation<boolean, void>({
       queryFn: createQueryFn(addCurrentLocation),
       invalidatesTags: ['Location', 'Settings'],
     }),

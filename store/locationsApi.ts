@@ -12,10 +12,11 @@ import {SqlExecutor} from 'services/Database';
 import {api, createQueryFn, createTransactionFn} from 'store/api';
 import {deleteUnusedPhotos} from 'store/photosApi';
 
-/** Saves the location with a default dashboard, unless it is saved already, and selects it. */
-export const addLocation = async (transaction: SqlExecutor, newLocation: NewLocation, {clock, createUuid}: Services): Promise<void> => {
+/** Saves the location with a default dashboard, unless it is saved already, and selects it. Returns whether it is new. */
+export const addLocation = async (transaction: SqlExecutor, newLocation: NewLocation, {clock, createUuid}: Services): Promise<boolean> => {
   const locations = await listLocations(transaction);
   let location = locations.find(savedLocation => isSameLocation(savedLocation, newLocation));
+  const isNew = location === undefined;
   if (location === undefined) {
     const order = (locations.at(-1)?.order ?? -1) + 1;
     location = locationSchema.parse({...newLocation, id: createUuid(), order, stationId: null, createdAt: clock.getTime()});
@@ -25,6 +26,7 @@ export const addLocation = async (transaction: SqlExecutor, newLocation: NewLoca
     await insertCards(transaction, createDefaultCards(dashboard.id, createUuid));
   }
   await updateSettings(transaction, {selectedLocationId: location.id});
+  return isNew;
 };
 
 /** Revoking the permission hides the current location instead of deleting it, so its dashboard returns with the permission. */
@@ -40,8 +42,10 @@ export const locationsApi = api.injectEndpoints({
       queryFn: createQueryFn(listVisibleLocations),
       providesTags: ['Location'],
     }),
-    addLocation: build.mutation<null, NewLocation>({
-      queryFn: createTransactionFn(addLocation),
+    addLocation: build.mutation<boolean, NewLocation>({
+      queryFn: createQueryFn((services, location) =>
+        services.database.runTransaction(transaction => addLocation(transaction, location, services)),
+      ),
       invalidatesTags: ['Location', 'Settings'],
     }),
     renameLocation: build.mutation<null, Pick<Location, 'id' | 'name'>>({

@@ -27,11 +27,11 @@ const fetchTimeline = async ({clock, hazardSource, tileSource}: Services, {layer
   return createTileTimeline(layerId, await Promise.all(requests), now);
 };
 
-const savePoint = async (services: Services, {name, position}: NamedPoint): Promise<null> => {
+/** Returns whether the location is new. */
+const savePoint = async (services: Services, {name, position}: NamedPoint): Promise<boolean> => {
   const {timezone, elevation} = await services.geocoder.reverse(position);
   const location = {...position, name, timezone, elevation, isCurrent: false};
-  await services.database.runTransaction(transaction => addLocation(transaction, location, services));
-  return null;
+  return services.database.runTransaction(transaction => addLocation(transaction, location, services));
 };
 
 export const mapApi = api.injectEndpoints({
@@ -45,7 +45,7 @@ export const mapApi = api.injectEndpoints({
     suggestPointName: build.query<string, Position>({
       queryFn: createQueryFn(async ({geocoder}, position) => (await geocoder.reverse(position)).name),
     }),
-    savePoint: build.mutation<null, NamedPoint>({
+    savePoint: build.mutation<boolean, NamedPoint>({
       queryFn: createQueryFn(savePoint),
       invalidatesTags: ['Location', 'Settings'],
     }),
