@@ -1,10 +1,10 @@
 import {ScaleLinear, scaleLinear} from 'd3-scale';
-import {partition} from 'es-toolkit';
+import {difference, partition} from 'es-toolkit';
 
 import {listSunPeriods, NIGHT_ALTITUDES} from 'domain/astronomy/sunEvents';
 import {computeSecondaryTicks, computeValueTicks, listTimeTicks, TimeTick} from 'domain/charts/chartAxes';
 import {ChartSeries, findPointAt, getUnitSymbol, splitAtGaps} from 'domain/charts/chartSeries';
-import {Box, Coordinate, findLabelBox} from 'domain/charts/labelPlacement';
+import {Box, Coordinate, findLabelBox, listOutermostPoints} from 'domain/charts/labelPlacement';
 import {Location} from 'domain/location';
 import {TimeRange} from 'domain/time/instant';
 import {convertToDisplayUnit, Quantity, Units} from 'domain/units';
@@ -89,15 +89,17 @@ const positionTicks = (axis: ValueAxis, plot: Box): ChartGeometry['leftTicks'] =
 };
 
 const addLabelBoxes = (series: SeriesGeometry[], plot: Box, fontScale: number): SeriesGeometry[] => {
+  const outermostPoints = listOutermostPoints(series.flatMap(({segments}) => segments.flat()));
   const labelledSeries: SeriesGeometry[] = [];
   for (const item of series) {
     const isFilled = item.appearance === 'bars';
+    const points = item.segments.flat();
     const labelBox = findLabelBox({
       size: {width: Math.min(estimateLabelWidth(item.label, fontScale), plot.width), height: LABEL_HEIGHT * fontScale},
       // A bar of zero height is invisible.
-      line: item.segments.flat().filter(({y}) => !isFilled || y < plot.y + plot.height),
+      line: points.filter(({y}) => !isFilled || y < plot.y + plot.height),
       isFilled,
-      otherLines: series.filter(other => other !== item).flatMap(({segments}) => segments.flat()),
+      otherLines: difference(outermostPoints, points),
       occupiedBoxes: labelledSeries.flatMap(other => other.labelBox ?? []),
       plot,
     });

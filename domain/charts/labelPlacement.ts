@@ -54,6 +54,15 @@ const listCandidates = (x: number, {size, line, isFilled, otherLines, occupiedBo
   });
 };
 
+/**
+ * The two highest and the two lowest points at each x. Without any one line's points, they still hold the extremes of the other lines,
+ * which is all that `otherLines` needs. Passing every point instead would be quadratic in the number of lines.
+ */
+export const listOutermostPoints = (points: Coordinate[]): Coordinate[] => {
+  const sortedPoints = [...points].sort((first, second) => first.x - second.x || first.y - second.y);
+  return sortedPoints.filter(({x}, index) => sortedPoints[index - 2]?.x !== x || sortedPoints[index + 2]?.x !== x);
+};
+
 /** Puts a label beside `line` where it is the outermost line, so that the label cannot be read as another line's. */
 export const findLabelBox = (request: LabelRequest): Box | undefined => {
   const {plot, size} = request;
