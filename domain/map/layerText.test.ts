@@ -5,8 +5,13 @@ import {UNITS_BY_MEASUREMENT_SYSTEM} from 'domain/units';
 const {metric, us} = UNITS_BY_MEASUREMENT_SYSTEM;
 
 it.each([
-  ['1', 1, 'rain', metric],
-  ['0.004', 0.1, 'rain', us],
+  ['millimetres', metric, ['0.1', '1', '2.5', '5', '10', '25']],
+  ['inches', us, ['Trace', '0.04', '0.10', '0.20', '0.39', '0.98']],
+])("labels the radar's legend stops in %s", (_, units, expected) => {
+  expect([0.1, 1, 2.5, 5, 10, 25].map(rainRate => formatLegendValue(rainRate, 'rain', units))).toEqual(expected);
+});
+
+it.each([
   ['-4', -20, 'temp', us],
   ['29.53', 1000, 'pressure', us],
   ['10', 3, 'height', us],

@@ -1,7 +1,7 @@
 import {formatCompassDirection} from 'domain/compass';
 import {countStrikesNear, Strike} from 'domain/map/lightning';
 import {LayerValue} from 'domain/map/mapLayer';
-import {describeIntensity, formatRainRate, formatRainRateNumber, getRainRateUnitLabel, MIN_RAIN_RATE} from 'domain/nowcast/rainRate';
+import {describeIntensity, formatRainRate, getRainRateUnitLabel, MIN_RAIN_RATE} from 'domain/nowcast/rainRate';
 import {Position} from 'domain/position';
 import {Instant} from 'domain/time/instant';
 import {formatNumber, formatQuantity, getDisplayUnit, Quantity, Units} from 'domain/units';
@@ -13,9 +13,11 @@ const NEARBY_STRIKE_RADIUS_METERS = 10_000;
 export const getLegendUnitLabel = (quantity: Quantity, units: Units): string =>
   quantity === 'rain' ? getRainRateUnitLabel(units) : getDisplayUnit(quantity, units).label;
 
-/** Without its unit and without trailing zeros. */
-export const formatLegendValue = (value: number, quantity: Quantity, units: Units): string =>
-  String(Number(quantity === 'rain' ? formatRainRateNumber(value, units) : formatNumber(value, quantity, units)));
+/** "1", "2.5" or "0.10", without the unit. Rain that rounds to zero is "Trace", because 0 would mean dry. */
+export const formatLegendValue = (value: number, quantity: Quantity, units: Units): string => {
+  const text = formatNumber(value, quantity, units);
+  return quantity === 'rain' && value > 0 && Number(text) === 0 ? 'Trace' : text.replace(/\.0$/, '');
+};
 
 /** "Rain, 2.5 mm/h", "24 km/h from NW" or "1018 hPa". */
 export const describeLayerValue = ({value, windDir, isSnow}: LayerValue, quantity: Quantity, units: Units): string => {

@@ -22,7 +22,7 @@ export const describeIntensity = (rainRate: number, isSnow: boolean): string => 
 export const getRainRateUnitLabel = (units: Units): string => `${getDisplayUnit('rain', units).label}/h`;
 
 /** Adds a decimal where light rain would be rounded to 0.00 inches. */
-export const formatRainRateNumber = (rainRate: number, units: Units): string => {
+const formatRainRateNumber = (rainRate: number, units: Units): string => {
   const text = formatNumber(rainRate, 'rain', units);
   return Number(text) > 0 ? text : formatNumber(rainRate, 'rain', units, getDisplayUnit('rain', units).decimalCount + 1);
 };
