@@ -9,6 +9,7 @@ export const SKY_LIGHT_COLORS = {
   night: '#060D22',
 };
 
-export const SUN_COLOR = '#F5A312';
+/** Too pale for a light surface by itself: outline it with the weather icons' `sun` colour. */
+export const SUN_FILL_COLOR = '#FFC94D';
 
 export const MOON_COLORS = {lit: '#F6EFD5', unlit: '#2B3A67'};

@@ -3,7 +3,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceVariant: '#EDF1F7',
   divider: '#E0E6EF',
-  outline: '#7D8CA5',
+  outline: '#77869F',
   text: '#152E57',
   textSecondary: '#52637F',
   primary: '#096DD9',

@@ -1,11 +1,11 @@
 const LIGHT_MAP_COLORS = {
-  sea: '#D3DFEA',
+  sea: '#D5E1EC',
   land: '#F8F7F2',
   urbanArea: '#ECE8DB',
   road: '#E0DBCB',
   // Outlines are drawn above the weather, so they are translucent instead of pale.
-  coastline: 'rgba(52, 82, 122, 0.5)',
-  countryBorder: 'rgba(52, 66, 96, 0.6)',
+  coastline: 'rgba(52, 82, 122, 0.7)',
+  countryBorder: 'rgba(52, 66, 96, 0.65)',
   regionBorder: 'rgba(52, 66, 96, 0.25)',
   townLabel: '#3A4C6B',
   locationHalo: 'rgba(9, 109, 217, 0.25)',
@@ -18,7 +18,7 @@ const DARK_MAP_COLORS: MapColors = {
   land: '#1B2943',
   urbanArea: '#233352',
   road: '#2E4063',
-  coastline: 'rgba(150, 176, 224, 0.45)',
+  coastline: 'rgba(150, 176, 224, 0.62)',
   countryBorder: 'rgba(190, 205, 235, 0.55)',
   regionBorder: 'rgba(190, 205, 235, 0.22)',
   townLabel: '#C9D5EA',

@@ -22,11 +22,14 @@ const DARK_SCORE_COLORS: Record<ScoreBand, ScoreColors> = {
   great: {fill: '#94EDE8', label: '#04262D'},
 };
 
-export const getScoreColors = (score: number, {isDark}: Theme): ScoreColors =>
+export const getScoreColors = (score: number, {isDark}: Pick<Theme, 'isDark'>): ScoreColors =>
   (isDark ? DARK_SCORE_COLORS : LIGHT_SCORE_COLORS)[getScoreBand(score)];
 
+/** For the fill of an hour that has ended or is outside the activity's availability. */
+export const DIMMED_FILL_OPACITY = 0.16;
+
 /** Between a rule's ideal range and its limit. */
-export const TOLERATED_RANGE_COLOR = '#EBC66F';
+export const TOLERATED_RANGE_COLOR = '#BF8A0A';
 
 /** Behind white text. */
 export const BEST_WINDOW_GRADIENT = ['#152E57', '#086E80'] as const;

@@ -1,15 +1,17 @@
 import {scaleLinear} from 'd3-scale';
 
-export const LIGHT_ICON_COLORS = {sun: '#F5A312', moon: '#7385A5', cloud: '#9DAECB', stormCloud: '#6B7C9E', water: '#096DD9'};
+const LIGHT_ICON_COLORS = {sun: '#D17400', moon: '#7385A5', cloud: '#788CB0', stormCloud: '#56678A', water: '#096DD9'};
 export type WeatherIconColors = typeof LIGHT_ICON_COLORS;
 
-export const DARK_ICON_COLORS: WeatherIconColors = {
+const DARK_ICON_COLORS: WeatherIconColors = {
   sun: '#FFC94D',
   moon: '#F6EFD5',
   cloud: '#CBD8EE',
   stormCloud: '#93A4C6',
-  water: '#7AB8FF',
+  water: '#9FCDFF',
 };
+
+export const getWeatherIconColors = (isDark: boolean): WeatherIconColors => (isDark ? DARK_ICON_COLORS : LIGHT_ICON_COLORS);
 
 /** Maps °C to a colour, so that a temperature has the same colour on every day and in every place. */
 export const getTemperatureColor: (temp: number) => string = scaleLinear(

@@ -28,7 +28,7 @@ const DayChip: FC<DayChipProps> = ({role, label, detail, dayIndex, isSelected, o
   const handlePress = useCallback(() => onPress(dayIndex), [onPress, dayIndex]);
   const selectionStyle = isSelected
     ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
-    : {backgroundColor: colors.surface, borderColor: colors.divider};
+    : {backgroundColor: colors.surface, borderColor: colors.outline};
 
   return (
     <Touchable

@@ -9,11 +9,10 @@ import {describeScore, MIN_WINDOW_SCORE} from 'domain/activities/scoreBand';
 import {MISSING_VALUE_TEXT} from 'domain/units';
 import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
-import {getScoreColors} from 'theme/scoreColors';
+import {DIMMED_FILL_OPACITY, getScoreColors} from 'theme/scoreColors';
 
 export const CELL_WIDTH = 36;
 export const CELL_HEIGHT = 44;
-const DIMMED_FILL_OPACITY = 0.16;
 const CELL_STYLE = {width: CELL_WIDTH, minWidth: CELL_WIDTH, height: CELL_HEIGHT, justifyContent: 'center'} as const;
 const OUTLINE_STYLES = {window: {color: 'text', width: 1.5}, selection: {color: 'primary', width: 2.5}} as const;
 

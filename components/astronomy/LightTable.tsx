@@ -2,6 +2,7 @@ import {FC, Fragment, PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 
+import {Swatch} from 'components/content/Swatch';
 import {Column, Row} from 'components/core/Stack';
 import {Text, TextProps} from 'components/text/Text';
 import {EventFormatter} from 'domain/astronomy/astronomyText';
@@ -10,7 +11,7 @@ import {useFontScale} from 'hooks/useFontScale';
 import {SKY_LIGHT_COLORS} from 'theme/astronomyColors';
 import {FontWeight} from 'theme/typography';
 
-const NAME_WIDTH = 104;
+const NAME_WIDTH = 106;
 const PERIODS_WIDTH = 180;
 
 const BAND_ROWS: {band: LightBand; name: string; weight: FontWeight}[] = [
@@ -60,7 +61,7 @@ export const LightTable: FC<LightTableProps> = ({lightPeriods, formatPeriod}) =>
           <Divider />
           <View accessible aria-label={`${name}: morning ${morning}, evening ${evening}`}>
             <LightRow name={name} morning={morning} evening={evening} variant="label" weight={weight}>
-              <View style={{width: 10, height: 10, borderRadius: 3, backgroundColor: SKY_LIGHT_COLORS[band]}} />
+              <Swatch color={SKY_LIGHT_COLORS[band]} />
             </LightRow>
           </View>
         </Fragment>

@@ -8,6 +8,7 @@ import {ChartLabel} from 'components/charts/ChartLabel';
 import {LIGHT_BAND_ALTITUDES, listSunPeriods} from 'domain/astronomy/sunEvents';
 import {getDayRange, getInstantAt} from 'domain/time/localDate';
 import {useLayoutWidth} from 'hooks/useLayoutWidth';
+import {useTheme} from 'hooks/useTheme';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {SKY_LIGHT_COLORS} from 'theme/astronomyColors';
 
@@ -26,6 +27,7 @@ const LAYERS = [
 
 /** The light from midnight to midnight as coloured bands. `LightTable` gives their names and times. */
 export const LightTimeline: FC<AstronomyDayProps> = ({date, location}) => {
+  const {colors} = useTheme();
   const {width, onLayout} = useLayoutWidth();
   const {formatHour} = useTimeFormatter(location.timezone);
   const day = getDayRange(date, location.timezone);
@@ -40,6 +42,7 @@ export const LightTimeline: FC<AstronomyDayProps> = ({date, location}) => {
             <Rect key={`${min} ${start}`} x={getX(start)} width={getX(end) - getX(start)} height={BAR_HEIGHT} fill={color} />
           )),
         )}
+        <Rect width={width} height={BAR_HEIGHT} fill="none" stroke={colors.outline} strokeWidth={2} />
       </Svg>
       {LABELLED_HOURS.map(hour => getInstantAt(date, hour * 60, location.timezone)).map(time => (
         <ChartLabel key={time} text={formatHour(time)} frame={{...LABEL_SIZE, left: getX(time) - LABEL_SIZE.width / 2, top: BAR_HEIGHT}} />

@@ -15,7 +15,8 @@ import {getDayRange, getLocalDate} from 'domain/time/localDate';
 import {useLayoutWidth} from 'hooks/useLayoutWidth';
 import {useNow} from 'hooks/useNow';
 import {useTheme} from 'hooks/useTheme';
-import {SUN_COLOR} from 'theme/astronomyColors';
+import {SUN_FILL_COLOR} from 'theme/astronomyColors';
+import {getWeatherIconColors} from 'theme/weatherColors';
 
 const SAMPLE_INTERVAL_MS = 20 * MINUTE_MS;
 const HALO_RADIUS = 11;
@@ -70,19 +71,20 @@ export const SunPath: FC<SunPathProps> = ({date, location, height, hasHorizonLab
     [date, location, width, height],
   );
   const [sunX, sunY] = getPoint(now);
-  const sunColor = sunY <= horizonY ? SUN_COLOR : colors.outline;
+  const dayColor = getWeatherIconColors(isDark).sun;
+  const sunColors = sunY <= horizonY ? {fill: SUN_FILL_COLOR, stroke: dayColor} : {fill: colors.outline, stroke: colors.outline};
 
   return (
     <View aria-hidden style={{height}} onLayout={onLayout}>
       <Svg width={width} height={height} style={{position: 'absolute'}}>
-        <Path d={dayAreaPath} fill={isDark ? colors.primary : SUN_COLOR} fillOpacity={0.16} />
+        <Path d={dayAreaPath} fill={isDark ? colors.primary : SUN_FILL_COLOR} fillOpacity={0.2} />
         <Line x1={0} x2={width} y1={horizonY} y2={horizonY} stroke={colors.outline} />
         <Path d={nightPath} fill="none" stroke={colors.outline} strokeWidth={1.5} strokeDasharray={[1, 5]} strokeLinecap="round" />
-        <Path d={dayPath} fill="none" stroke={SUN_COLOR} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+        <Path d={dayPath} fill="none" stroke={dayColor} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
         {getLocalDate(now, location.timezone) === date && (
           <>
-            <Circle cx={sunX} cy={sunY} r={HALO_RADIUS} fill={sunColor} fillOpacity={0.25} />
-            <Circle cx={sunX} cy={sunY} r={6.5} fill={sunColor} />
+            <Circle cx={sunX} cy={sunY} r={HALO_RADIUS} fill={sunColors.fill} fillOpacity={0.25} />
+            <Circle cx={sunX} cy={sunY} r={6} strokeWidth={1.5} {...sunColors} />
           </>
         )}
       </Svg>

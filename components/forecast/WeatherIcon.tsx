@@ -6,7 +6,8 @@ import {Text} from 'components/text/Text';
 import {ConditionKind, getCondition} from 'domain/condition';
 import {MISSING_VALUE_TEXT} from 'domain/units';
 import {useTheme} from 'hooks/useTheme';
-import {DARK_ICON_COLORS, LIGHT_ICON_COLORS, WeatherIconColors} from 'theme/weatherColors';
+import {SUN_FILL_COLOR} from 'theme/astronomyColors';
+import {getWeatherIconColors, WeatherIconColors} from 'theme/weatherColors';
 
 // The paths are drawn in a 24 × 24 box.
 const CLOUD_PATH = 'M6.5 19a4.5 4.5 0 0 1-.4-8.98a6.2 6.2 0 0 1 12.05 1.03A4 4 0 0 1 18 19z';
@@ -26,7 +27,7 @@ const ICON_LAYOUTS: Record<ConditionKind, IconLayout> = {
   clear: {hasSunOrMoon: true},
   partlyCloudy: {hasSunOrMoon: true, cloudColor: 'cloud'},
   overcast: {cloudColor: 'cloud'},
-  fog: {cloudColor: 'cloud', mark: {path: 'M4 18.5h13M7 22h13', color: 'stormCloud', strokeWidth: 1.8}},
+  fog: {cloudColor: 'cloud', mark: {path: 'M4 18.5h13M7 22h13', color: 'cloud', strokeWidth: 1.8}},
   drizzle: {cloudColor: 'cloud', mark: {path: 'M8 18l-.3 1M12.2 20.5l-.3 1M16.5 18l-.3 1', color: 'water', strokeWidth: 2}},
   rain: {cloudColor: 'cloud', mark: {path: RAIN_PATH, color: 'water', strokeWidth: 2}},
   showers: {hasSunOrMoon: true, cloudColor: 'cloud', mark: {path: 'M8 18.5l-1 3.5M13 18.5l-1 3.5', color: 'water', strokeWidth: 2}},
@@ -48,7 +49,7 @@ const ICON_LAYOUTS: Record<ConditionKind, IconLayout> = {
 const renderSunOrMoon = (isDaytime: boolean, colors: WeatherIconColors): ReactElement =>
   isDaytime ? (
     <>
-      <Circle cx={12} cy={12} r={5.5} fill={colors.sun} />
+      <Circle cx={12} cy={12} r={5} fill={SUN_FILL_COLOR} stroke={colors.sun} strokeWidth={1.2} />
       <Path d={SUN_RAYS_PATH} stroke={colors.sun} strokeWidth={1.8} strokeLinecap="round" />
     </>
   ) : (
@@ -64,7 +65,7 @@ interface WeatherIconProps {
 
 /** The condition's picture, labelled with its name. An unknown condition is a dash. */
 export const WeatherIcon: FC<WeatherIconProps> = ({weatherCode, isDaytime = true, size = 26}) => {
-  const colors = useTheme().isDark ? DARK_ICON_COLORS : LIGHT_ICON_COLORS;
+  const colors = getWeatherIconColors(useTheme().isDark);
   const condition = getCondition(weatherCode, isDaytime);
 
   if (condition === null) {
