@@ -20,6 +20,8 @@ export const createLocationMarkers = (map: LeafletMap, locations: MapScene['loca
       const position = convertToNearestLatLng(map, location);
       const center = map.latLngToContainerPoint(position);
       const element = createElement(location.isFocused ? 'location focused' : 'location');
+      element.setAttribute('role', 'img');
+      element.setAttribute('aria-label', location.name);
       const nameBox = padBox(layout.estimateTextBox(center.add([NAME_OFFSET, 0]), location.name, FONT_SIZE), NAME_PADDING);
       if (layout.isFree(nameBox)) {
         layout.reserveBox(nameBox);

@@ -2,6 +2,8 @@
 export const FONT_FAMILIES = {regular: 'Lato_400Regular', bold: 'Lato_700Bold', black: 'Lato_900Black'} as const;
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   hero: {fontSize: 88, lineHeight: 92, weight: 'regular'},
   reading: {fontSize: 56, lineHeight: 64, weight: 'regular'},

@@ -8,12 +8,14 @@ import {HourStrip} from 'components/activities/HourStrip';
 import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {WindowRow} from 'components/activities/WindowListPanel';
 import {WindowTitle} from 'components/activities/WindowTitle';
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {Icon} from 'components/core/Icon';
-import {Column, Row} from 'components/core/Stack';
+import {Column} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {CardProps} from 'components/dashboard/CardProps';
 import {Text} from 'components/text/Text';
+import {useScaledWindowWidth} from 'components/text/useTextLayout';
 import {ACTIVITY_NAMES, ActivityId} from 'domain/activities/activityId';
 import {ActivityPlan, findNextWindow, listPlanHours, listRemainingWindows} from 'domain/activities/plan';
 import {PlanSelection} from 'domain/activities/planSelection';
@@ -27,6 +29,8 @@ import {RootNavigation} from 'routes';
 
 const STRIP_HOUR_COUNT = 24;
 const MAX_LISTED_WINDOW_COUNT = 3;
+/** In a narrower window, the circle behind an icon would make "Tomorrow 07:00–10:00" wrap. */
+const MIN_ICON_BACKGROUND_WINDOW_WIDTH = 345;
 
 const useOpenActivity = (activityId: ActivityId): {openWeek: () => void; openSelection: (selection: PlanSelection) => void} => {
   const navigation = useNavigation<RootNavigation>();
@@ -49,25 +53,30 @@ const NextWindowRow: FC<NextWindowRowProps> = ({activityId, plan, timezone}) => 
   const {openWeek} = useOpenActivity(activityId);
   const window = plan && findNextWindow(plan);
   const bestRange = window && findBestRange(window, plan.inputs.now);
+  const isNarrow = useScaledWindowWidth() < MIN_ICON_BACKGROUND_WINDOW_WIDTH;
+  const icon = <Icon name={ACTIVITY_ICONS[activityId]} size={20} />;
 
   return (
     <Touchable onPress={openWeek}>
-      <Row gap={12} paddingVertical={4} style={{minHeight: 52}}>
-        <Column background="surfaceVariant" radius="pill" padding={8}>
-          <Icon name={ACTIVITY_ICONS[activityId]} size={20} />
-        </Column>
-        <Column flex={1}>
-          <Text variant="footnote" color="textSecondary">
-            {ACTIVITY_NAMES[activityId] + (bestRange ? ` · best ${formatTimeRange(bestRange)}` : '')}
-          </Text>
-          {window ? (
-            <WindowTitle plan={plan} window={window} />
+      <AccessoryRow
+        leading={
+          isNarrow ? (
+            icon
           ) : (
-            plan && <Text color="textSecondary">{describeMissingWindow([plan])}</Text>
-          )}
-        </Column>
-        {window && <ScoreBadge score={window.score} />}
-      </Row>
+            <Column background="surfaceVariant" radius="pill" padding={8}>
+              {icon}
+            </Column>
+          )
+        }
+        trailing={window && <ScoreBadge score={window.score} />}
+        gap={isNarrow ? 8 : 12}
+        paddingVertical={4}
+        style={{minHeight: 52}}>
+        <Text variant="footnote" color="textSecondary">
+          {ACTIVITY_NAMES[activityId] + (bestRange ? ` · best ${formatTimeRange(bestRange)}` : '')}
+        </Text>
+        {window ? <WindowTitle plan={plan} window={window} /> : plan && <Text color="textSecondary">{describeMissingWindow([plan])}</Text>}
+      </AccessoryRow>
     </Touchable>
   );
 };

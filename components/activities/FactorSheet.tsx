@@ -15,6 +15,7 @@ import {Sheet} from 'components/content/Sheet';
 import {Tag} from 'components/content/Tag';
 import {Column, Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
+import {useRangeLineBreak} from 'components/text/useTextLayout';
 import {ACTIVITY_NAMES} from 'domain/activities/activityId';
 import {listFactors} from 'domain/activities/factors';
 import {explainFactors, explainNoWindowCause, Explanation} from 'domain/activities/factorText';
@@ -98,12 +99,16 @@ export const FactorSheet: FC<FactorSheetProps> = ({onEditLimits, onClose, ...vie
   const timeFormatter = useTimeFormatter(plan.inputs.location.timezone);
   const isDay = selection.kind === 'dayWithoutWindow';
   const range = getHoursRange(hours);
+  const title = useRangeLineBreak(
+    isDay ? `${formatPlanDay(selection.date, plan)}: no window` : formatPlanRange(range, plan, timeFormatter),
+    'title',
+  );
   const nextWindow = findNextWindow(plan, range.start);
 
   return (
     <Sheet
       overline={ACTIVITY_NAMES[plan.activity.id]}
-      title={isDay ? `${formatPlanDay(selection.date, plan)}: no window` : formatPlanRange(range, plan, timeFormatter)}
+      title={title}
       trailing={score !== null && <ScoreBadge score={score} size="medium" />}
       onClose={onClose}>
       <HourStrip plan={plan} hours={surroundingHours} selectedRange={isDay ? undefined : range} onSelect={onSelect} />

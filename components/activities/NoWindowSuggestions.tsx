@@ -3,9 +3,11 @@ import {FC, useCallback} from 'react';
 import {PlanViewProps} from 'components/activities/PlanViewProps';
 import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {SelectionTarget} from 'components/activities/SelectionTarget';
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Button} from 'components/content/Button';
-import {Column, Row} from 'components/core/Stack';
+import {Column} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
+import {TimeRangeText} from 'components/text/TimeRangeText';
 import {formatFactor} from 'domain/activities/factorText';
 import {ScoredHour} from 'domain/activities/hourScore';
 import {listFallbackWindows, NoWindowCause} from 'domain/activities/noWindowCause';
@@ -48,17 +50,14 @@ export const NoWindowSuggestions: FC<NoWindowSuggestionsProps> = ({plan, alterna
       </Text>
       {fallbackWindows.map(({score, limitingFactor, ...range}) => (
         <SelectionTarget key={range.start} kind="hour" start={range.start} onSelect={onSelect}>
-          <Row gap={12} paddingVertical={4}>
-            <ScoreBadge score={score} />
-            <Column flex={1}>
-              <Text weight="bold">{formatPlanRange(range, plan, timeFormatter)}</Text>
-              {limitingFactor && (
-                <Text variant="footnote" color="textSecondary">
-                  {formatFactor(limitingFactor, units)}
-                </Text>
-              )}
-            </Column>
-          </Row>
+          <AccessoryRow leading={<ScoreBadge score={score} />} paddingVertical={4}>
+            <TimeRangeText>{formatPlanRange(range, plan, timeFormatter)}</TimeRangeText>
+            {limitingFactor && (
+              <Text variant="footnote" color="textSecondary">
+                {formatFactor(limitingFactor, units)}
+              </Text>
+            )}
+          </AccessoryRow>
         </SelectionTarget>
       ))}
     </Column>

@@ -2,7 +2,7 @@ import {FC, useCallback, useLayoutEffect} from 'react';
 
 import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {WindowTitle} from 'components/activities/WindowTitle';
-import {Column, Row} from 'components/core/Stack';
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Touchable} from 'components/core/Touchable';
 import {Text} from 'components/text/Text';
 import {Activity} from 'domain/activities/activity';
@@ -52,19 +52,21 @@ export const RankedLocationRow: FC<RankedLocationRowProps> = ({location, activit
 
   return (
     <Touchable onPress={handlePress}>
-      <Row gap={12} paddingHorizontal={16} paddingVertical={12}>
-        <Text variant="title" color="textSecondary">
-          {window ? rank : MISSING_VALUE_TEXT}
-        </Text>
-        <Column flex={1}>
-          <Text variant="title">{getLocationTitle(location)}</Text>
-          {window && <WindowTitle plan={plan} window={window} />}
-          <Text variant="footnote" color="textSecondary">
-            {plan ? describeDay(plan, date, units) : statusText}
+      <AccessoryRow
+        leading={
+          <Text variant="title" color="textSecondary">
+            {window ? rank : MISSING_VALUE_TEXT}
           </Text>
-        </Column>
-        {window && <ScoreBadge score={window.score} size="medium" />}
-      </Row>
+        }
+        trailing={window && <ScoreBadge score={window.score} size="medium" />}
+        paddingHorizontal={16}
+        paddingVertical={12}>
+        <Text variant="title">{getLocationTitle(location)}</Text>
+        {window && <WindowTitle plan={plan} window={window} />}
+        <Text variant="footnote" color="textSecondary">
+          {plan ? describeDay(plan, date, units) : statusText}
+        </Text>
+      </AccessoryRow>
     </Touchable>
   );
 };

@@ -9,6 +9,7 @@ import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {SelectionTarget} from 'components/activities/SelectionTarget';
 import {SubscriptionBell} from 'components/activities/subscriptions/SubscriptionBell';
 import {WindowTitle} from 'components/activities/WindowTitle';
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Panel, PanelHeader} from 'components/content/Panel';
 import {Column, Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
@@ -30,14 +31,11 @@ export const WindowRow: FC<PlanViewProps & {window: ActivityWindow}> = ({plan, w
     <Row style={{marginRight: -10}}>
       <Column flex={1}>
         <SelectionTarget kind="window" start={window.start} onSelect={onSelect}>
-          <Row gap={12} paddingVertical={8}>
-            <ScoreBadge score={window.score} />
-            <Column flex={1}>
-              <WindowTitle plan={plan} window={window} />
-              {bestRange && <Text variant="footnote" color="textSecondary">{`Best ${formatTimeRange(bestRange)}`}</Text>}
-              {agreement && <AgreementLabel agreement={agreement} />}
-            </Column>
-          </Row>
+          <AccessoryRow leading={<ScoreBadge score={window.score} />} gap={8} paddingVertical={8}>
+            <WindowTitle plan={plan} window={window} />
+            {bestRange && <Text variant="footnote" color="textSecondary">{`Best ${formatTimeRange(bestRange)}`}</Text>}
+            {agreement && <AgreementLabel agreement={agreement} />}
+          </AccessoryRow>
         </SelectionTarget>
       </Column>
       {window.end > plan.inputs.now && <SubscriptionBell plan={plan} window={window} />}
@@ -51,18 +49,15 @@ const NoWindowRow: FC<PlanViewProps & {day: PlanDay}> = ({plan, day, onSelect}) 
 
   return (
     <SelectionTarget kind="day" start={day.start} onSelect={onSelect}>
-      <Row gap={12} paddingVertical={8}>
-        <ScoreBadge score={null} />
-        <Column flex={1}>
-          <Text color="textSecondary">{`${formatPlanDay(day.date, plan)}: no window`}</Text>
-          <Row wrap style={{columnGap: 8}}>
-            <Text variant="footnote" color="textSecondary">
-              {summarizeNoWindowCause(cause, units)}
-            </Text>
-            {cause.kind === 'limitingFactor' && <FactorStatusLabel status={cause.factor.status} />}
-          </Row>
-        </Column>
-      </Row>
+      <AccessoryRow leading={<ScoreBadge score={null} />} gap={8} paddingVertical={8}>
+        <Text color="textSecondary">{`${formatPlanDay(day.date, plan)}: no window`}</Text>
+        <Row wrap style={{columnGap: 8}}>
+          <Text variant="footnote" color="textSecondary">
+            {summarizeNoWindowCause(cause, units)}
+          </Text>
+          {cause.kind === 'limitingFactor' && <FactorStatusLabel status={cause.factor.status} />}
+        </Row>
+      </AccessoryRow>
     </SelectionTarget>
   );
 };

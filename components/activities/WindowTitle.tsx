@@ -2,7 +2,7 @@ import {FC} from 'react';
 
 import {WindowTags} from 'components/activities/WindowTags';
 import {Row} from 'components/core/Stack';
-import {Text} from 'components/text/Text';
+import {TimeRangeText} from 'components/text/TimeRangeText';
 import {ActivityPlan} from 'domain/activities/plan';
 import {listWindowLabels} from 'domain/activities/windowLabels';
 import {ActivityWindow} from 'domain/activities/windows';
@@ -19,7 +19,7 @@ export const WindowTitle: FC<WindowTitleProps> = ({plan, window}) => {
   const timeFormatter = useTimeFormatter(plan.inputs.location.timezone);
   return (
     <Row wrap style={{columnGap: 6, rowGap: 2}}>
-      <Text weight="bold">{formatPlanRange(window, plan, timeFormatter)}</Text>
+      <TimeRangeText>{formatPlanRange(window, plan, timeFormatter)}</TimeRangeText>
       <WindowTags labels={listWindowLabels(window, plan)} />
     </Row>
   );

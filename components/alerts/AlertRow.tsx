@@ -1,8 +1,8 @@
 import {capitalize} from 'es-toolkit';
 import {FC, useCallback} from 'react';
 
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Icon} from 'components/core/Icon';
-import {Column, Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {HazardSymbol} from 'components/hazards/HazardSymbol';
 import {Text} from 'components/text/Text';
@@ -26,17 +26,16 @@ export const AlertRow: FC<AlertRowProps> = ({alert, timezone, onSelect}) => {
 
   return (
     <Touchable onPress={handlePress}>
-      <Row gap={12} paddingVertical={12}>
-        <HazardSymbol kind={alert.kind} severity={alert.severity} />
-        <Column flex={1}>
-          <Text variant="footnote" weight="bold" style={{color: getSeverityAccentColor(alert.severity, isDark)}}>
-            {`${capitalize(alert.severity)} · ${alert.source}`}
-          </Text>
-          <Text weight="black">{alert.title}</Text>
-          <Text variant="footnote">{period}</Text>
-        </Column>
-        <Icon name="chevron-right" size={20} color="textSecondary" />
-      </Row>
+      <AccessoryRow
+        leading={<HazardSymbol kind={alert.kind} severity={alert.severity} />}
+        trailing={<Icon name="chevron-right" size={20} color="textSecondary" />}
+        paddingVertical={12}>
+        <Text variant="footnote" weight="bold" style={{color: getSeverityAccentColor(alert.severity, isDark)}}>
+          {`${capitalize(alert.severity)} · ${alert.source}`}
+        </Text>
+        <Text weight="black">{alert.title}</Text>
+        <Text variant="footnote">{period}</Text>
+      </AccessoryRow>
     </Touchable>
   );
 };

@@ -19,6 +19,8 @@ import {RADII} from 'theme/layout';
 const DAYS_PER_WEEK = 7;
 /** Enough for any month. A constant count keeps the sheet's buttons in place. */
 const WEEK_COUNT = 6;
+/** Larger two-digit days leave no gap between the columns on a 320 pt screen. */
+const MAX_DAY_FONT_SCALE = 1.5;
 
 interface CalendarProps {
   value: LocalDate;
@@ -60,7 +62,8 @@ const MonthGrid: FC<MonthGridProps> = ({month, value, onChange}) => {
                 <Text
                   align="center"
                   weight={date.startsWith(month) ? 'bold' : 'regular'}
-                  color={isSelected ? 'onPrimary' : unselectedColor}>
+                  color={isSelected ? 'onPrimary' : unselectedColor}
+                  maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
                   {Number(date.slice(-2))}
                 </Text>
               </RadioTarget>

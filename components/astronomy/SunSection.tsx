@@ -7,12 +7,15 @@ import {LightTimeline} from 'components/astronomy/LightTimeline';
 import {SunPath} from 'components/astronomy/SunPath';
 import {Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
+import {useIsLargeTextLayout} from 'components/text/useTextLayout';
 import {describeMissingSunEvents, formatDaylightDuration} from 'domain/astronomy/astronomyText';
 import {computeSunEvents} from 'domain/astronomy/sunEvents';
 import {useEventFormatter} from 'hooks/useEventFormatter';
 
 export const SunSection: FC<AstronomyDayProps> = memo(function SunSection({date, location}: AstronomyDayProps) {
   const {formatEvent, formatPeriod} = useEventFormatter(date, location.timezone);
+  // The values wrap onto several lines with large text.
+  const isLeftAligned = useIsLargeTextLayout();
   const events = computeSunEvents(date, location.timezone, location);
   const note = describeMissingSunEvents(events);
 
@@ -20,8 +23,13 @@ export const SunSection: FC<AstronomyDayProps> = memo(function SunSection({date,
     <>
       <Row justify="space-between" align="flex-start" gap={8} wrap>
         <LabelledValue label="Sunrise" value={formatEvent(events.sunrise)} variant="title" />
-        <LabelledValue label="Daylight" value={formatDaylightDuration(events.daylightMs)} weight="regular" align="center" />
-        <LabelledValue label="Sunset" value={formatEvent(events.sunset)} variant="title" align="right" />
+        <LabelledValue
+          label="Daylight"
+          value={formatDaylightDuration(events.daylightMs)}
+          weight="regular"
+          align={isLeftAligned ? 'left' : 'center'}
+        />
+        <LabelledValue label="Sunset" value={formatEvent(events.sunset)} variant="title" align={isLeftAligned ? 'left' : 'right'} />
       </Row>
       {note !== null && (
         <Text variant="label" color="textSecondary" align="center">

@@ -2,12 +2,15 @@ import {FC} from 'react';
 import {View, ViewStyle} from 'react-native';
 
 import {Text, TextProps} from 'components/text/Text';
+import {useFontScale} from 'hooks/useFontScale';
 import {useTheme} from 'hooks/useTheme';
 import {ColorToken} from 'theme/colors';
 import {RADII} from 'theme/layout';
 
 /** Larger labels would cover the plot. The readout above it scales fully. */
-export const MAX_CHART_FONT_SCALE = 1.3;
+const MAX_CHART_FONT_SCALE = 1.3;
+
+export const useChartFontScale = (): number => Math.min(useFontScale(), MAX_CHART_FONT_SCALE);
 
 interface ChartLabelProps extends Pick<TextProps, 'color' | 'weight'> {
   text: string;

@@ -1,16 +1,17 @@
 import {FC} from 'react';
 import Svg, {Line, Path, Rect} from 'react-native-svg';
 
-import {ChartLabel} from 'components/charts/ChartLabel';
+import {ChartLabel, useChartFontScale} from 'components/charts/ChartLabel';
 import {SeriesMarks} from 'components/charts/SeriesMarks';
 import {ChartGeometry} from 'domain/charts/chartGeometry';
-import {Instant} from 'domain/time/instant';
+import {DAY_MS, Instant} from 'domain/time/instant';
 import {formatWeekday} from 'domain/time/timeFormatter';
 import {useTheme} from 'hooks/useTheme';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
 import {SERIES_STYLES} from 'theme/seriesStyles';
 
 const TICK_FRAME_SIZE = 56;
+const THREE_LETTER_LABEL_WIDTH = 28;
 /** Room for a label that is wider than its estimate. */
 const LABEL_OVERFLOW = 12;
 /** Points down, where a wind from 0° blows to. */
@@ -28,6 +29,8 @@ const PlotLabels: FC<ChartPlotProps> = ({
   now,
 }) => {
   const {formatHour} = useTimeFormatter(timezone);
+  const dayWidth = timeScale(DAY_MS) - timeScale(0);
+  const weekdayLength = dayWidth < THREE_LETTER_LABEL_WIDTH * useChartFontScale() ? 2 : 3;
   const centerAtTime = (time: Instant): {left: number; width: number} => ({
     left: timeScale(time) - TICK_FRAME_SIZE / 2,
     width: TICK_FRAME_SIZE,
@@ -45,7 +48,7 @@ const PlotLabels: FC<ChartPlotProps> = ({
       {timeTicks.map(({time, date}) => (
         <ChartLabel
           key={time}
-          text={date ? formatWeekday(date) : formatHour(time)}
+          text={date ? formatWeekday(date).slice(0, weekdayLength) : formatHour(time)}
           color={date ? 'text' : 'textSecondary'}
           weight={date ? 'bold' : 'regular'}
           frame={{...centerAtTime(time), top: timeLabelY}}

@@ -2,13 +2,12 @@ import {FC, useCallback, useMemo} from 'react';
 import {View} from 'react-native';
 
 import {ChartCursor} from 'components/charts/ChartCursor';
-import {MAX_CHART_FONT_SCALE} from 'components/charts/ChartLabel';
+import {useChartFontScale} from 'components/charts/ChartLabel';
 import {ChartPlot} from 'components/charts/ChartPlot';
 import {StatusMessage} from 'components/content/StatusMessage';
 import {ChartInput, computeChartGeometry} from 'domain/charts/chartGeometry';
 import {describeSeries} from 'domain/charts/chartSeries';
 import {Instant} from 'domain/time/instant';
-import {useFontScale} from 'hooks/useFontScale';
 import {useLayoutWidth} from 'hooks/useLayoutWidth';
 import {useNow} from 'hooks/useNow';
 import {useTimeFormatter} from 'hooks/useTimeFormatter';
@@ -38,7 +37,7 @@ export const TimeSeriesChart: FC<TimeSeriesChartProps> = ({
   onPress,
 }) => {
   const {width, onLayout} = useLayoutWidth();
-  const fontScale = Math.min(useFontScale(), MAX_CHART_FONT_SCALE);
+  const fontScale = useChartFontScale();
   const now = useNow();
   const {formatRelativeTime} = useTimeFormatter(location.timezone);
   const formatTime = useCallback((time: Instant) => formatRelativeTime(time, now), [formatRelativeTime, now]);

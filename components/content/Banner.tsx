@@ -1,9 +1,10 @@
 import {FC, useCallback} from 'react';
 
 import {Icon, IconName} from 'components/core/Icon';
-import {Column, Row} from 'components/core/Stack';
+import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {Text} from 'components/text/Text';
+import {TextColumn} from 'components/text/TextColumn';
 
 interface BannerProps {
   icon: IconName;
@@ -18,16 +19,16 @@ export const Banner: FC<BannerProps> = ({icon, title, description, actionLabel, 
   const handleAction = useCallback(() => void onAction?.(), [onAction]);
 
   return (
-    <Row background="warningContainer" radius="control" gap={8} paddingHorizontal={12}>
+    <Row background="warningContainer" radius="control" gap={8} paddingHorizontal={12} justify="flex-end" wrap style={{rowGap: 0}}>
       <Icon name={icon} size={20} color="onWarningContainer" />
-      <Column flex={1} paddingVertical={12}>
+      <TextColumn paddingVertical={12}>
         <Text role="alert" variant="label" color="onWarningContainer">
           <Text variant="label" weight="bold" color="onWarningContainer">
             {title}
           </Text>
           {` · ${description}`}
         </Text>
-      </Column>
+      </TextColumn>
       {actionLabel !== undefined && (
         <Touchable onPress={handleAction}>
           <Text variant="label" weight="black" color="onWarningContainer" align="center">

@@ -1,9 +1,13 @@
 import {FC, PropsWithChildren} from 'react';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import {Dialog, Portal} from 'react-native-paper';
 
 import {Button} from 'components/content/Button';
-import {Column, Row} from 'components/core/Stack';
+import {Row} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
+
+/** Taller content scrolls, so that the buttons stay on screen with large text. */
+const MAX_CONTENT_HEIGHT_FRACTION = 0.5;
 
 interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
@@ -28,25 +32,32 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   onConfirm,
   onCancel,
   children,
-}) => (
-  <Portal>
-    <Dialog
-      visible
-      dismissable={!hasTextInput}
-      dismissableBackButton
-      style={hasTextInput && {marginTop: 24, marginBottom: 'auto'}}
-      onDismiss={onCancel}>
-      <Column gap={12} paddingHorizontal={24}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {description !== undefined && <Text color="textSecondary">{description}</Text>}
-        {children}
-      </Column>
-      <Row gap={8} justify="flex-end" padding={16} wrap>
-        <Button variant="text" label={cancelLabel} onPress={onCancel} />
-        <Button variant={isDestructive ? 'destructive' : 'text'} label={confirmLabel} onPress={onConfirm} />
-      </Row>
-    </Dialog>
-  </Portal>
-);
+}) => {
+  const {height} = useWindowDimensions();
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={!hasTextInput}
+        dismissableBackButton
+        style={hasTextInput && {marginTop: 24, marginBottom: 'auto'}}
+        onDismiss={onCancel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={{maxHeight: height * MAX_CONTENT_HEIGHT_FRACTION}}
+          contentContainerStyle={{gap: 12, paddingHorizontal: 24}}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {description !== undefined && <Text color="textSecondary">{description}</Text>}
+          {children}
+        </ScrollView>
+        <Row gap={8} justify="flex-end" padding={16} wrap>
+          <Button variant="text" label={cancelLabel} onPress={onCancel} />
+          <Button variant={isDestructive ? 'destructive' : 'text'} label={confirmLabel} onPress={onConfirm} />
+        </Row>
+      </Dialog>
+    </Portal>
+  );
+};

@@ -32,7 +32,7 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({title, subtitle, backLabel,
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>
+        <Text variant="footnote" color="textSecondary" align="center" numberOfLines={2}>
           {subtitle}
         </Text>
       )}

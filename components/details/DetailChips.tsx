@@ -1,11 +1,10 @@
 import {FC} from 'react';
-import {useWindowDimensions} from 'react-native';
 
 import {DETAIL_OPTIONS} from 'components/details/detailOptions';
 import {ChipRow} from 'components/form/ChipRow';
 import {SingleSelectProps} from 'components/form/RadioTarget';
+import {useScaledWindowWidth} from 'components/text/useTextLayout';
 import {DetailVariable} from 'domain/detailVariable';
-import {useFontScale} from 'hooks/useFontScale';
 
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 const SINGLE_ROW_CHIP_WIDTH = 51;
@@ -13,7 +12,7 @@ const SINGLE_ROW_CHIP_WIDTH = 51;
 const WRAPPED_CHIP_WIDTH = 70;
 
 export const DetailChips: FC<Pick<SingleSelectProps<DetailVariable>, 'value' | 'onChange'>> = props => {
-  const fitsSingleRow = useWindowDimensions().width / useFontScale() >= MIN_SINGLE_ROW_WINDOW_WIDTH;
+  const fitsSingleRow = useScaledWindowWidth() >= MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
     <ChipRow
       label="Weather detail"

@@ -5,6 +5,7 @@ import {TextInput, TextInputProps} from 'react-native-paper';
 import {Column} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {RADII} from 'theme/layout';
+import {MAX_FONT_SCALE} from 'theme/typography';
 
 interface TextInputFieldProps<Values extends FieldValues> extends Omit<TextInputProps, 'label' | 'value' | 'error' | 'theme'> {
   control: Control<Values, unknown, FieldValues>;
@@ -36,6 +37,7 @@ export const TextInputField = <Values extends FieldValues>({
         ref={ref}
         mode="outlined"
         dense
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         outlineStyle={{borderRadius: RADII.control}}
         value={value}

@@ -1,9 +1,9 @@
 import {capitalize, sumBy} from 'es-toolkit';
 import {FC, useCallback} from 'react';
 
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Sheet} from 'components/content/Sheet';
 import {Icon} from 'components/core/Icon';
-import {Column, Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {HAZARD_KIND_DEFINITIONS} from 'components/hazards/hazardKindDefinitions';
 import {MAP_SHEET_HEIGHT_FRACTION} from 'components/hazards/HazardSheet';
@@ -26,16 +26,14 @@ const HazardRow: FC<{hazard: Hazard} & Pick<HazardClusterSheetProps, 'onSelect'>
 
   return (
     <Touchable aria-label={`${hazard.title}, ${description}`} onPress={handlePress}>
-      <Row gap={12}>
-        <HazardSymbol kind={hazard.kind} severity={hazard.severity} />
-        <Column flex={1}>
-          <Text weight="bold">{hazard.title}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {description}
-          </Text>
-        </Column>
-        <Icon name="chevron-right" size={20} color="textSecondary" />
-      </Row>
+      <AccessoryRow
+        leading={<HazardSymbol kind={hazard.kind} severity={hazard.severity} />}
+        trailing={<Icon name="chevron-right" size={20} color="textSecondary" />}>
+        <Text weight="bold">{hazard.title}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {description}
+        </Text>
+      </AccessoryRow>
     </Touchable>
   );
 };

@@ -2,9 +2,10 @@ import {FC} from 'react';
 
 import {Button} from 'components/content/Button';
 import {Icon, IconName} from 'components/core/Icon';
-import {Column, Row} from 'components/core/Stack';
+import {Row} from 'components/core/Stack';
 import {LAYER_DEFINITIONS} from 'components/map/layerDefinitions';
 import {Text} from 'components/text/Text';
+import {TextColumn} from 'components/text/TextColumn';
 import {MapLayerId} from 'domain/map/mapLayer';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {TimelineResult} from 'hooks/useTimeline';
@@ -18,14 +19,14 @@ interface NoticeProps {
 
 /** A compact `StatusMessage`, which leaves the map visible. */
 const Notice: FC<NoticeProps> = ({icon, title, description, onRetry}) => (
-  <Row gap={12} aria-live="polite">
+  <Row gap={12} justify="flex-end" wrap aria-live="polite">
     <Icon name={icon} color="textSecondary" />
-    <Column flex={1}>
+    <TextColumn>
       <Text weight="black">{title}</Text>
       <Text variant="footnote" color="textSecondary">
         {description}
       </Text>
-    </Column>
+    </TextColumn>
     {onRetry && <Button variant="text" label="Retry" onPress={onRetry} />}
   </Row>
 );

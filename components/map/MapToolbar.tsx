@@ -10,6 +10,7 @@ import {RadioList} from 'components/form/RadioList';
 import {FloatingPanel} from 'components/map/FloatingPanel';
 import {LayersSheet} from 'components/map/LayersSheet';
 import {Text} from 'components/text/Text';
+import {useIsLargeTextLayout} from 'components/text/useTextLayout';
 import {getLocationTitle, Location} from 'domain/location';
 
 interface MapToolbarProps {
@@ -20,6 +21,7 @@ interface MapToolbarProps {
 
 const MapToolbarContent: FC<MapToolbarProps> = ({locations, focusedLocation, onFocusLocation}) => {
   const [openSheet, setOpenSheet] = useState<'locations' | 'layers' | null>(null);
+  const isLargeTextLayout = useIsLargeTextLayout();
   const title = getLocationTitle(focusedLocation);
 
   const handleOpenLocations = useCallback(() => setOpenSheet('locations'), []);
@@ -42,7 +44,7 @@ const MapToolbarContent: FC<MapToolbarProps> = ({locations, focusedLocation, onF
       <FloatingPanel radius="sheet">
         <Touchable aria-label={`${title}, go to another place`} onPress={handleOpenLocations}>
           <Row gap={4} style={{paddingLeft: 16, paddingRight: 8}}>
-            <Text variant="title" numberOfLines={1}>
+            <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
             <Icon name="chevron-down" />
@@ -52,9 +54,9 @@ const MapToolbarContent: FC<MapToolbarProps> = ({locations, focusedLocation, onF
       <Column gap={8} align="flex-end" pointerEvents="box-none">
         <FloatingPanel radius="sheet">
           <Touchable aria-label="Layers" onPress={handleOpenLayers}>
-            <Row gap={8} paddingHorizontal={16}>
+            <Row gap={8} paddingHorizontal={isLargeTextLayout ? 12 : 16}>
               <Icon name="layers-triple" size={20} color="primary" />
-              <Text weight="bold">Layers</Text>
+              {!isLargeTextLayout && <Text weight="bold">Layers</Text>}
             </Row>
           </Touchable>
         </FloatingPanel>

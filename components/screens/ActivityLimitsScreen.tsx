@@ -9,8 +9,10 @@ import {Button} from 'components/content/Button';
 import {Disclaimer} from 'components/content/Disclaimer';
 import {Screen, ScreenScrollView} from 'components/content/Screen';
 import {ScreenHeader} from 'components/content/ScreenHeader';
+import {Column} from 'components/core/Stack';
 import {UnsavedChangesGuard} from 'components/form/UnsavedChangesGuard';
 import {Text} from 'components/text/Text';
+import {useIsLargeTextLayout} from 'components/text/useTextLayout';
 import {activitySchema, createDefaultActivity} from 'domain/activities/activity';
 import {ACTIVITY_MODIFIERS} from 'domain/activities/activityId';
 import {useActivity} from 'hooks/useActivities';
@@ -39,6 +41,10 @@ export const ActivityLimitsScreen: FC<RootScreenProps<'activityLimits'>> = ({rou
   const handleReset = useCallback(() => reset(defaults), [reset, defaults]);
   const handleSave = useCallback(() => handleSubmit(values => saveActivity(values))(), [handleSubmit, saveActivity]);
 
+  // With large text, the header and a pinned preview would leave no room for the form.
+  const isPreviewPinned = !useIsLargeTextLayout();
+  const preview = plan && <WeekPreview plan={plan} />;
+
   return (
     <Screen>
       <ScreenHeader
@@ -47,8 +53,13 @@ export const ActivityLimitsScreen: FC<RootScreenProps<'activityLimits'>> = ({rou
         backLabel="Cancel"
         trailing={<Button label="Save" isBusy={isSaving} isDisabled={errorMessage !== undefined} onPress={handleSave} />}
       />
-      {plan && <WeekPreview plan={plan} />}
+      {isPreviewPinned && preview && (
+        <Column paddingHorizontal={16} style={{paddingBottom: 8}}>
+          {preview}
+        </Column>
+      )}
       <ScreenScrollView>
+        {!isPreviewPinned && preview}
         <RuleFields control={control} draft={draft} />
         <AvailabilityFields control={control} draft={draft} />
         {errorMessage !== undefined && (

@@ -14,6 +14,8 @@ import {RADII} from 'theme/layout';
 import {GeocodeResult} from 'types/generated';
 
 const MAX_SEARCH_TEXT_LENGTH = 200;
+/** The placeholder cannot wrap, and is clipped above this scale on a 320 pt screen. */
+const MAX_SEARCH_FONT_SCALE = 1.5;
 
 export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({navigation, route}) => {
   const {colors, raisedSurface} = useTheme();
@@ -49,6 +51,7 @@ export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({nav
           clearAccessibilityLabel="Clear search"
           autoFocus
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           style={[raisedSurface, {borderRadius: RADII.control}]}
           inputStyle={{color: colors.text}}

@@ -22,7 +22,7 @@ export const StationRow: FC<StationProps> = ({overview}) => {
   const observation = pollState.reading?.observation;
 
   const summary = (
-    <Column align="flex-end" style={{maxWidth: '45%'}}>
+    <Column align="flex-end" style={{flexShrink: 1}}>
       {observation && !isObservationOutdated(observation, now) && (
         <Text variant="title">{formatQuantity(observation.temp, 'temp', units, 1)}</Text>
       )}

@@ -3,7 +3,7 @@ import {Text as NativeText, TextProps as NativeTextProps, TextStyle} from 'react
 
 import {useTheme} from 'hooks/useTheme';
 import {ColorToken} from 'theme/colors';
-import {FONT_FAMILIES, FontWeight, TEXT_VARIANTS, TextVariant} from 'theme/typography';
+import {FONT_FAMILIES, FontWeight, MAX_FONT_SCALE, TEXT_VARIANTS, TextVariant} from 'theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,5 +25,5 @@ export const Text: FC<TextProps> = ({variant = 'body', weight, color = 'text', a
     textAlign: align,
     flexShrink: 1,
   };
-  return <NativeText maxFontSizeMultiplier={2} style={[textStyle, style]} {...textProps} />;
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
 };

@@ -28,7 +28,7 @@ export const WeekPreview: FC<WeekPreviewProps> = ({plan}) => {
   }));
 
   return (
-    <Panel padding={12} style={{marginHorizontal: 16, marginBottom: 8, paddingBottom: 8}}>
+    <Panel padding={12} style={{paddingBottom: 8}}>
       <Row gap={8} justify="space-between">
         <Text role="heading" aria-live="polite" weight="black" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{flexShrink: 0}}>
           {`${formatWindowCount(windows.length)} this week`}

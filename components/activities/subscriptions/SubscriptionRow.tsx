@@ -3,10 +3,12 @@ import {FC, useCallback} from 'react';
 
 import {ScoreBadge} from 'components/activities/ScoreBadge';
 import {BellButton} from 'components/activities/subscriptions/BellButton';
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {Tag} from 'components/content/Tag';
-import {Column, Row} from 'components/core/Stack';
+import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {Text} from 'components/text/Text';
+import {TimeRangeText} from 'components/text/TimeRangeText';
 import {ACTIVITY_NAMES} from 'domain/activities/activityId';
 import {getProblemLabel} from 'domain/activities/factorText';
 import {PlanSelection} from 'domain/activities/planSelection';
@@ -42,16 +44,13 @@ export const SubscriptionRow: FC<SubscriptionRowProps> = ({subscription, locatio
   return (
     <Row align="flex-start" paddingVertical={8} style={{marginRight: -10}}>
       <Touchable onPress={handlePress} style={{flex: 1, gap: 4}}>
-        <Row gap={12}>
-          {window && <ScoreBadge score={window.score} />}
-          <Column flex={1}>
-            <Text variant="footnote" color="textSecondary">{`${activityName} · ${getLocationTitle(location)}`}</Text>
-            <Row wrap style={{columnGap: 6, rowGap: 2}}>
-              <Text weight="bold">{rangeText}</Text>
-              {status?.kind === 'invalidated' && <Tag label={getProblemLabel(status.cause)} tone="warning" />}
-            </Row>
-          </Column>
-        </Row>
+        <AccessoryRow leading={window && <ScoreBadge score={window.score} />} gap={8}>
+          <Text variant="footnote" color="textSecondary">{`${activityName} · ${getLocationTitle(location)}`}</Text>
+          <Row wrap style={{columnGap: 6, rowGap: 2}}>
+            <TimeRangeText>{rangeText}</TimeRangeText>
+            {status?.kind === 'invalidated' && <Tag label={getProblemLabel(status.cause)} tone="warning" />}
+          </Row>
+        </AccessoryRow>
         {status && (
           <Text variant="footnote" color="textSecondary">
             {compact([describeSubscriptionStatus(status, context), status.kind !== 'invalidated' && reminderText]).join(' ')}
