@@ -46,14 +46,14 @@ interface NextWindowRowProps {
   /** Undefined in the first render. */
   plan: ActivityPlan | undefined;
   timezone: string;
+  isNarrow: boolean;
 }
 
-const NextWindowRow: FC<NextWindowRowProps> = ({activityId, plan, timezone}) => {
+const NextWindowRow: FC<NextWindowRowProps> = ({activityId, plan, timezone, isNarrow}) => {
   const {formatTimeRange} = useTimeFormatter(timezone);
   const {openWeek} = useOpenActivity(activityId);
   const window = plan && findNextWindow(plan);
   const bestRange = window && findBestRange(window, plan.inputs.now);
-  const isNarrow = useScaledWindowWidth() < MIN_ICON_BACKGROUND_WINDOW_WIDTH;
   const icon = <Icon name={ACTIVITY_ICONS[activityId]} size={20} />;
 
   return (
@@ -85,6 +85,7 @@ const AllActivitiesCard: FC<CardProps> = ({location, forecast}) => {
   const navigation = useNavigation<RootNavigation>();
   const activities = useEnabledActivities();
   const plans = useActivityPlans(activities, location, forecast);
+  const isNarrow = useScaledWindowWidth() < MIN_ICON_BACKGROUND_WINDOW_WIDTH;
   const handleChoose = useCallback(() => navigation.navigate('activityPicker'), [navigation]);
 
   return (
@@ -93,8 +94,8 @@ const AllActivitiesCard: FC<CardProps> = ({location, forecast}) => {
       <Column>
         {activities.map(({id}, index) => (
           <Fragment key={id}>
-            {index > 0 && <Divider style={{marginLeft: 48}} />}
-            <NextWindowRow activityId={id} plan={plans?.[index]} timezone={location.timezone} />
+            {index > 0 && <Divider style={{marginLeft: isNarrow ? 0 : 48}} />}
+            <NextWindowRow activityId={id} plan={plans?.[index]} timezone={location.timezone} isNarrow={isNarrow} />
           </Fragment>
         ))}
       </Column>

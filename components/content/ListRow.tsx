@@ -20,7 +20,7 @@ export interface ListRowProps {
 export const ListRow: FC<ListRowProps> = ({title, description, icon, trailing, onPress}) => {
   const isLargeTextLayout = useIsLargeTextLayout();
   const content = (
-    <Row gap={isLargeTextLayout ? 8 : 12} paddingHorizontal={16} paddingVertical={12} wrap>
+    <Row gap={isLargeTextLayout ? 8 : 12} paddingHorizontal={isLargeTextLayout ? 12 : 16} paddingVertical={12} wrap>
       {icon && !isLargeTextLayout && <Icon name={icon} size={22} />}
       <TextColumn>
         <Text>{title}</Text>
