@@ -2,9 +2,11 @@ import {FC, Fragment, PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 
+import {LabelledValue} from 'components/astronomy/LabelledValue';
 import {Swatch} from 'components/content/Swatch';
 import {Column, Row} from 'components/core/Stack';
 import {Text, TextProps} from 'components/text/Text';
+import {useIsLargeTextLayout} from 'components/text/useTextLayout';
 import {EventFormatter} from 'domain/astronomy/astronomyText';
 import {LightBand, SunEvents} from 'domain/astronomy/sunEvents';
 import {useFontScale} from 'hooks/useFontScale';
@@ -50,7 +52,23 @@ const LightRow: FC<LightRowProps> = ({name, morning, evening, children, ...textP
 
 type LightTableProps = Pick<SunEvents, 'lightPeriods'> & Pick<EventFormatter, 'formatPeriod'>;
 
-export const LightTable: FC<LightTableProps> = ({lightPeriods, formatPeriod}) => (
+/** Replaces the columns with large text, where two wrapped periods side by side would read as one range. */
+const LightList: FC<LightTableProps> = ({lightPeriods, formatPeriod}) =>
+  BAND_ROWS.map(({band, name}) => (
+    <Fragment key={band}>
+      <Divider />
+      <Row gap={8}>
+        <Swatch color={SKY_LIGHT_COLORS[band]} />
+        <Text role="heading" variant="label" weight="bold">
+          {name}
+        </Text>
+      </Row>
+      <LabelledValue label="Morning" value={formatPeriod(lightPeriods[band].morning)} variant="label" weight="regular" />
+      <LabelledValue label="Evening" value={formatPeriod(lightPeriods[band].evening)} variant="label" weight="regular" />
+    </Fragment>
+  ));
+
+const LightColumns: FC<LightTableProps> = ({lightPeriods, formatPeriod}) => (
   <Column gap={8}>
     <LightRow name="Light and twilight" morning="Morning" evening="Evening" variant="footnote" color="textSecondary" />
     {BAND_ROWS.map(({band, name, weight}) => {
@@ -69,3 +87,5 @@ export const LightTable: FC<LightTableProps> = ({lightPeriods, formatPeriod}) =>
     })}
   </Column>
 );
+
+export const LightTable: FC<LightTableProps> = props => (useIsLargeTextLayout() ? <LightList {...props} /> : <LightColumns {...props} />);

@@ -64,7 +64,7 @@ export const LocationCard: FC<LocationCardProps> = ({location, controls, onSelec
             <Touchable onPress={handlePress} onLongPress={controls.startDrag} style={{flex: 1}}>
               <Row gap={4} paddingVertical={16} wrap>
                 <Column style={{flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale}}>
-                  <Text variant="title" numberOfLines={2}>
+                  <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                     {location.name} {location.isCurrent && <Icon name="near-me" size={16} />}
                   </Text>
                   <Text variant="footnote">{details.join(' · ')}</Text>

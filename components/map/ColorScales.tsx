@@ -8,6 +8,8 @@ import {SNOW_HATCH_COLOR} from 'theme/mapColors';
 
 export const SWATCH_STYLE = {height: 10, borderRadius: 3};
 const SWATCH_RECT_PROPS = {width: '100%', height: SWATCH_STYLE.height, rx: SWATCH_STYLE.borderRadius};
+/** Above it, seven pressures in inHg touch each other on a 320 pt screen. */
+const MAX_GRADIENT_FONT_SCALE = 1.1;
 
 interface ScaleProps {
   stops: {color: string; label: string}[];
@@ -57,7 +59,7 @@ export const GradientScale: FC<ScaleProps> = ({stops}) => (
     </Svg>
     <Row>
       {stops.map(({color, label}) => (
-        <ScaleLabel key={color} align="center" style={{flex: 1}}>
+        <ScaleLabel key={color} align="center" maxFontSizeMultiplier={MAX_GRADIENT_FONT_SCALE} style={{flex: 1}}>
           {label}
         </ScaleLabel>
       ))}

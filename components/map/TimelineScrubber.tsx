@@ -60,7 +60,7 @@ export const TimelineScrubber: FC<TimelineScrubberProps> = ({timeline: {layerId,
           <ScaleLabel weight="bold" color={step.isObserved ? 'primary' : 'textSecondary'} style={{flex: 1}}>
             {pastLabel}
           </ScaleLabel>
-          <Text variant="label" weight="black" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" weight="black" maxFontSizeMultiplier={1.2}>
             {timeText}
           </Text>
           <ScaleLabel weight="bold" color={step.isObserved ? 'textSecondary' : 'primary'} align="right" style={{flex: 1}}>
