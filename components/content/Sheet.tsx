@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {AccessoryRow} from 'components/content/AccessoryRow';
 import {IconButton} from 'components/content/IconButton';
 import {Column, Row} from 'components/core/Stack';
 import {BackButtonHandler} from 'components/navigation/BackButtonHandler';
@@ -50,6 +51,13 @@ export const Sheet: FC<SheetProps> = ({
     [backdropOpacity],
   );
 
+  const headerActions = (
+    <Row gap={8} style={{marginLeft: 'auto'}}>
+      {trailing}
+      <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+    </Row>
+  );
+
   return (
     <Portal>
       <BackButtonHandler onPress={onClose} />
@@ -68,21 +76,16 @@ export const Sheet: FC<SheetProps> = ({
               gap={12}
               paddingHorizontal={16}
               style={{marginLeft: insets.left, marginRight: insets.right, paddingBottom: insets.bottom + 16}}>
-              <Row gap={8}>
-                {leading}
-                <Column flex={1}>
-                  {overline !== undefined && (
-                    <Text variant="footnote" color="textSecondary">
-                      {overline}
-                    </Text>
-                  )}
-                  <Text role="heading" variant="title">
-                    {title}
+              <AccessoryRow gap={8} leading={leading} trailing={headerActions}>
+                {overline !== undefined && (
+                  <Text variant="footnote" color="textSecondary">
+                    {overline}
                   </Text>
-                </Column>
-                {trailing}
-                <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
-              </Row>
+                )}
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+              </AccessoryRow>
               {children}
             </Column>
           </BottomSheetScrollView>

@@ -33,6 +33,8 @@ export const TabNavigator: FC = () => {
       screenLayout={renderScreenBoundary}
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height. This is already the default on iOS, which magnifies a tab on a long press.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: {fontFamily: FONT_FAMILIES.bold, fontWeight: 'normal', fontSize: TEXT_VARIANTS.caption.fontSize},
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
