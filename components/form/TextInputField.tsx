@@ -4,6 +4,7 @@ import {TextInput, TextInputProps} from 'react-native-paper';
 
 import {Column} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
+import {useTheme} from 'hooks/useTheme';
 import {RADII} from 'theme/layout';
 import {MAX_FONT_SCALE} from 'theme/typography';
 
@@ -22,6 +23,7 @@ export const TextInputField = <Values extends FieldValues>({
   hint,
   ...inputProps
 }: TextInputFieldProps<Values>): ReactElement => {
+  const {isDark} = useTheme();
   const {
     field: {ref, value, onChange, onBlur},
     fieldState: {error},
@@ -37,6 +39,7 @@ export const TextInputField = <Values extends FieldValues>({
         ref={ref}
         mode="outlined"
         dense
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         outlineStyle={{borderRadius: RADII.control}}

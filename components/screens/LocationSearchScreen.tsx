@@ -18,7 +18,7 @@ const MAX_SEARCH_TEXT_LENGTH = 200;
 const MAX_SEARCH_FONT_SCALE = 1.5;
 
 export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({navigation, route}) => {
-  const {colors, raisedSurface} = useTheme();
+  const {colors, isDark, raisedSurface} = useTheme();
   const [text, setText] = useState('');
   const [addLocation] = useAddLocationMutation();
 
@@ -51,6 +51,7 @@ export const LocationSearchScreen: FC<RootScreenProps<'locationSearch'>> = ({nav
           clearAccessibilityLabel="Clear search"
           autoFocus
           autoCorrect={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           style={[raisedSurface, {borderRadius: RADII.control}]}
