@@ -8,6 +8,7 @@ import {Icon, IconName} from 'components/core/Icon';
 import {Row} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
 import {RenameLocationDialog} from 'components/locations/RenameLocationDialog';
+import {BackButtonHandler} from 'components/navigation/BackButtonHandler';
 import {Text} from 'components/text/Text';
 import {Location} from 'domain/location';
 import {RootNavigation} from 'routes';
@@ -63,7 +64,10 @@ export const LocationMenu: FC<LocationMenuProps> = ({location, canDelete}) => {
         anchor={button}
         anchorPosition="bottom"
         contentStyle={{borderRadius: RADII.card, paddingVertical: 0}}
+        // Edge to edge, the anchor's position already includes Android's status bar.
+        statusBarHeight={0}
         onDismiss={closeOverlay}>
+        <BackButtonHandler onPress={closeOverlay} />
         {!location.isCurrent && (
           <>
             <MenuItem label="Rename" icon="pencil-outline" onPress={openRenameDialog} />
