@@ -1,9 +1,9 @@
 import {attemptAsync, mapValues, range} from 'es-toolkit';
 
-import {listCachedForecasts} from 'database/forecastCacheRepository';
-import {getSettings, updateSettings} from 'database/settingsRepository';
 import {createDatabase} from 'database/createDatabase';
+import {listCachedForecasts} from 'database/forecastCacheRepository';
 import {listLocations} from 'database/locationRepository';
+import {getSettings, updateSettings} from 'database/settingsRepository';
 import {deleteUnusedPhotosAndKeys} from 'store/backup/restoreBackup';
 import {createStore} from 'store/createStore';
 import {forecastsApi, getForecastKey} from 'store/forecastsApi';
