@@ -63,7 +63,7 @@ export const CurrentCard: FC<CardProps> = ({location, forecast}) => {
           {day?.isPartial ? `Rest of today: ${extremesText.toLowerCase()}` : extremesText}
         </Text>
       </Touchable>
-      <Row justify="space-between" wrap style={{columnGap: 4, marginTop: 4}}>
+      <Row justify="space-between" wrap style={{columnGap: 4, marginVertical: 6}}>
         <Measurement label="Feels like" value={hour?.apparentTemp} quantity="temp" detailVariable="temperature" />
         <Measurement
           label={windDir === null ? 'Wind' : `Wind ${formatCompassDirection(windDir)}`}
