@@ -39,7 +39,7 @@ export const CardRow: FC<CardRowProps> = ({card, controls, providers, onChange, 
       ]}>
       <DragHandle itemName={title} controls={controls} />
       <Row flex={1} justify="flex-end" wrap style={styles.labels}>
-        <Row gap={12} paddingVertical={4} style={styles.title}>
+        <Row gap={12} paddingVertical={8} style={styles.title}>
           <Icon name={icon} size={20} />
           <Text weight={isDragging ? 'bold' : 'regular'}>{title}</Text>
         </Row>

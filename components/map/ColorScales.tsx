@@ -38,7 +38,7 @@ export const BandedScale: FC<ScaleProps & {isHatched?: boolean}> = ({stops, isHa
             </Column>
           )}
         </Column>
-        <ScaleLabel style={{minWidth: 18}}>{label}</ScaleLabel>
+        <ScaleLabel style={{minWidth: 18, paddingRight: 3}}>{label}</ScaleLabel>
       </Column>
     ))}
   </Row>
