@@ -1,3 +1,5 @@
+import {MoonPhase} from 'astronomy-engine';
+
 import {computeSunAltitude} from 'domain/astronomy/sunAltitude';
 import {ConditionKind, getCondition} from 'domain/condition';
 import {Position} from 'domain/position';
@@ -13,6 +15,8 @@ export interface Scene {
   phase: DayPhase;
   /** An unknown condition is an empty sky, so that it does not pass for a sunny one. */
   kind: ConditionKind | 'unknown';
+  /** Only at night. The observer's latitude decides which side is lit. */
+  moon?: {phaseAngle: number; lat: number};
 }
 
 const getDayPhase = (sunAltitude: number): DayPhase => {
@@ -22,7 +26,11 @@ const getDayPhase = (sunAltitude: number): DayPhase => {
   return sunAltitude >= MIN_TWILIGHT_ALTITUDE ? 'twilight' : 'night';
 };
 
-export const selectScene = (weatherCode: number | null, time: Instant, position: Position): Scene => ({
-  phase: getDayPhase(computeSunAltitude(time, position)),
-  kind: getCondition(weatherCode, true)?.kind ?? 'unknown',
-});
+export const selectScene = (weatherCode: number | null, time: Instant, position: Position): Scene => {
+  const phase = getDayPhase(computeSunAltitude(time, position));
+  return {
+    phase,
+    kind: getCondition(weatherCode, true)?.kind ?? 'unknown',
+    moon: phase === 'night' ? {phaseAngle: MoonPhase(new Date(time)), lat: position.lat} : undefined,
+  };
+};

@@ -19,7 +19,7 @@ const renderThumbnail = (background: Dashboard['background'], photoUri: string |
       return (
         <LinearGradient colors={[CLEAR_PALETTES.day.skyTop, CLEAR_PALETTES.day.horizon]} style={{flex: 1}}>
           <Column flex={1} align="flex-end" justify="flex-end" paddingHorizontal={12}>
-            <CelestialBody body="sun" size={32} />
+            <CelestialBody size={32} />
           </Column>
           <Landscape palette={CLEAR_PALETTES.day} height={20} />
         </LinearGradient>

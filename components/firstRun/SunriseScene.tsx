@@ -20,7 +20,7 @@ export const SunriseScene: FC = () => (
       locations={[0, 0.58, 0.85]}
       style={{flexGrow: 1, minHeight: 138, justifyContent: 'flex-end'}}>
       <View style={{position: 'absolute', alignSelf: 'center', bottom: -26}}>
-        <CelestialBody body="sun" size={164} />
+        <CelestialBody size={164} />
       </View>
       <AnimatedLayer animation={NEAR_CLOUD_ANIMATION} style={{left: 26, bottom: '48%'}}>
         <Cloud width={72} color={PALETTE.cloud} />

@@ -42,7 +42,7 @@ export const HeroScene: FC<HeroSceneProps> = ({scene, isFadedOut}) => {
             colors={[skyBottom, mixColors(skyBottom, horizon, 0.18), horizon]}
             locations={[0, 0.25, 0.7]}
             style={styles.horizon}>
-            {scene.phase === 'twilight' && SKY_CONTENTS[scene.kind].isSkyVisible && <CelestialBody body="sun" size={HORIZON_HEIGHT} />}
+            {scene.phase === 'twilight' && SKY_CONTENTS[scene.kind].isSkyVisible && <CelestialBody size={HORIZON_HEIGHT} />}
           </LinearGradient>
           <SkyWeather scene={scene} palette={palette} />
           <LinearGradient colors={[ground, makeTransparent(ground)]} style={styles.ground} />

@@ -70,7 +70,7 @@ interface SkyWeatherProps {
 }
 
 /** Everything in a scene's sky. It fills its parent. */
-export const SkyWeather: FC<SkyWeatherProps> = ({scene: {phase, kind}, palette}) => {
+export const SkyWeather: FC<SkyWeatherProps> = ({scene: {phase, kind, moon}, palette}) => {
   const {isSkyVisible, cloudCount, precipitation} = SKY_CONTENTS[kind];
   const scale = Math.min(1, useWindowDimensions().width / FULL_SCALE_WINDOW_WIDTH);
 
@@ -81,7 +81,7 @@ export const SkyWeather: FC<SkyWeatherProps> = ({scene: {phase, kind}, palette})
       <View style={{alignSelf: 'flex-end', width: ARTWORK_WIDTH, height: ARTWORK_HEIGHT, transformOrigin: 'right', transform: [{scale}]}}>
         {isSkyVisible && phase !== 'twilight' && (
           <View style={{position: 'absolute', right: 28}}>
-            <CelestialBody body={phase === 'day' ? 'sun' : 'moon'} size={104} />
+            <CelestialBody moon={moon} size={104} />
           </View>
         )}
         {CLOUDS.slice(0, cloudCount)

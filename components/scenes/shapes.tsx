@@ -5,13 +5,14 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {Column} from 'components/core/Stack';
 import {AnimatedLayer} from 'components/scenes/AnimatedLayer';
 import {createPulseAnimation} from 'components/scenes/animations';
+import {createLitMoonPath} from 'domain/astronomy/moonShape';
+import {Scene} from 'domain/scene';
 import {SCENE_COLORS, ScenePalette} from 'theme/sceneColors';
 
 const HALO_ANIMATION = createPulseAnimation(4000);
 const DISC_TO_HALO_RATIO = 0.6;
 
 const CLOUD_PATH = 'M15 52a15 15 0 0 1-1-30a17 17 0 0 1 5 0a25 25 0 0 1 48-6a16 16 0 0 1 20 10a13 13 0 0 1 0 26z';
-const CRESCENT_PATH = 'M62 22.5a30 30 0 1 1-30 51.5a42 42 0 0 0 30-51.5z';
 const MOUNTAINS_PATH = 'M0 30L42 13q6-2 12 0l56 21l62-13l42 7l82-26q6-2 12 0l42 18l16-5l24 9V72H0z';
 const HILLS_PATH = 'M0 44q50-13 120-2t150-1t120 1V72H0z';
 const GROUND_PATH = 'M0 60q70-10 170 0t220-4V72H0z';
@@ -25,31 +26,32 @@ const TREE_TRANSFORMS = [
 ];
 
 interface CelestialBodyProps {
-  body: 'sun' | 'moon';
+  /** Draws this Moon instead of the Sun. */
+  moon?: Scene['moon'];
   /** Including the halo. */
   size: number;
 }
 
-export const CelestialBody: FC<CelestialBodyProps> = ({body, size}) => {
+export const CelestialBody: FC<CelestialBodyProps> = ({moon, size}) => {
   const discSize = size * DISC_TO_HALO_RATIO;
   return (
     <Column align="center" justify="center" style={{width: size, height: size}}>
       <AnimatedLayer animation={HALO_ANIMATION} style={{top: 0, left: 0}}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           {[50, 40].map(radius => (
-            <Circle key={radius} cx={50} cy={50} r={radius} fill={SCENE_COLORS.highlight} opacity={body === 'sun' ? 0.1 : 0.04} />
+            <Circle key={radius} cx={50} cy={50} r={radius} fill={SCENE_COLORS.highlight} opacity={moon ? 0.04 : 0.1} />
           ))}
         </Svg>
       </AnimatedLayer>
-      {body === 'sun' ? (
+      {moon === undefined ? (
         <LinearGradient
           colors={[SCENE_COLORS.sunTop, SCENE_COLORS.sunBottom]}
           style={{width: discSize, height: discSize, borderRadius: discSize / 2}}
         />
       ) : (
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle cx={50} cy={50} r={30} fill={SCENE_COLORS.shade} />
-          <Path d={CRESCENT_PATH} fill={SCENE_COLORS.moon} />
+        <Svg width={size} height={size} viewBox="-50 -50 100 100">
+          <Circle r={30} fill={SCENE_COLORS.shade} />
+          <Path d={createLitMoonPath(moon.phaseAngle, moon.lat, 30)} fill={SCENE_COLORS.moon} />
         </Svg>
       )}
     </Column>
