@@ -1,6 +1,6 @@
 //! Templates 5.2 and 5.3, the packing of GFS.
 //!
-//! The `grib` crate unpacks every other template. Its decoder for these two allocates for each
+//! The `grib` crate unpacks the other templates. Its decoder for these two allocates for each
 //! group, rejects constant fields without groups, and does not bound the group lengths.
 
 use itertools::izip;

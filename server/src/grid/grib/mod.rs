@@ -33,6 +33,8 @@ pub enum GribError {
         grid_definition::MAX_POINT_COUNT
     )]
     UnsupportedGrid,
+    #[error("cannot unpack the values: packing template 5.{0} is unsupported")]
+    UnsupportedPacking(u16),
     #[error("cannot unpack the values: {0}")]
     Unpack(grib::GribError),
     #[error(transparent)]
@@ -92,15 +94,22 @@ fn unpack_values(
     if representation.read_u32(6)? as usize > point_count {
         return Err(GribError::MalformedSection(5));
     }
-    if matches!(representation.read_u16(10)?, 2 | 3) {
-        let values = complex_packing::unpack_values(&representation, data)?;
-        return apply_bitmap(values, &bitmap, point_count);
+    match representation.read_u16(10)? {
+        2 | 3 => {
+            let values = complex_packing::unpack_values(&representation, data)?;
+            apply_bitmap(values, &bitmap, point_count)
+        }
+        // Simple, JPEG 2000, PNG and CCSDS. The crate's run-length decoder has no memory bound.
+        0 | 40..=42 => {
+            let decoder =
+                Grib2SubmessageDecoder::new(point_count, representation.0, bitmap.0, data.0)
+                    .map_err(GribError::Unpack)?;
+            let mut values = Vec::with_capacity(point_count);
+            values.extend(decoder.dispatch().map_err(GribError::Unpack)?);
+            Ok(values)
+        }
+        template => Err(GribError::UnsupportedPacking(template)),
     }
-    let decoder = Grib2SubmessageDecoder::new(point_count, representation.0, bitmap.0, data.0)
-        .map_err(GribError::Unpack)?;
-    let mut values = Vec::with_capacity(point_count);
-    values.extend(decoder.dispatch().map_err(GribError::Unpack)?);
-    Ok(values)
 }
 
 /// Inserts NaN at each point that `bitmap` marks as missing.

@@ -103,6 +103,13 @@ async fn rejects_an_unsupported_packing(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn rejects_run_length_packing(pool: MySqlPool) {
+    let content = replace_byte(encode_next_run(), PACKING_TEMPLATE_OFFSET, 200);
+
+    assert_file_is_rejected(pool, &content, "packing template 5.200 is unsupported").await;
+}
+
+#[sqlx::test]
 async fn rejects_fields_on_different_grids(pool: MySqlPool) {
     let run = RunBuilder::new(NEXT_RUN_AT)
         .add_temperature([0], 9.0)
