@@ -9,10 +9,9 @@ interface ForecastStatusProps {
   result: ForecastResult;
 }
 
-/** Takes the place of a screen's content while `result` has no forecast. */
-export const ForecastStatus: FC<ForecastStatusProps> = ({result: {isLoading, failure, refresh}}) => (
-  <Panel padding={0}>
-    {failure?.kind === 'forecastPending' && !isLoading ? (
+const StatusContent: FC<ForecastStatusProps> = ({result: {forecasts, isLoading, failure, refresh}}) => {
+  if (!isLoading && failure?.kind === 'forecastPending') {
+    return (
       <StatusMessage
         icon="timer-sand"
         title="The forecast is being prepared"
@@ -20,8 +19,26 @@ export const ForecastStatus: FC<ForecastStatusProps> = ({result: {isLoading, fai
         actionLabel="Check now"
         onAction={refresh}
       />
-    ) : (
-      <RequestStatus isLoading={isLoading} failure={failure} failureTitle="Forecast unavailable" onRetry={refresh} />
-    )}
+    );
+  }
+  // The request succeeded, but every hour is in the past.
+  if (!isLoading && failure === undefined && forecasts.length > 0) {
+    return (
+      <StatusMessage
+        icon="clock-alert-outline"
+        title="No forecast for today"
+        description="Check your phone's date and time. If they are right, the server's forecast is out of date."
+        actionLabel="Retry"
+        onAction={refresh}
+      />
+    );
+  }
+  return <RequestStatus isLoading={isLoading} failure={failure} failureTitle="Forecast unavailable" onRetry={refresh} />;
+};
+
+/** Takes the place of a screen's content while `result` has no forecast. */
+export const ForecastStatus: FC<ForecastStatusProps> = ({result}) => (
+  <Panel padding={0}>
+    <StatusContent result={result} />
   </Panel>
 );

@@ -96,6 +96,14 @@ it('shows the high and low of the remaining hours when the forecast starts durin
   expect(screen.getByLabelText(/^Rest of today: .*low 6°, high 23°/)).toBeVisible();
 });
 
+it("mentions the phone's date when it is after the end of a fresh forecast", async () => {
+  const {forecastSource} = createTestServices({now: Date.parse('2026-06-01T07:20:00Z')});
+
+  await renderAppWithTowns([TOWNS.lisbon], {...createTestServices({now: Date.parse('2027-06-01T07:20:00Z')}), forecastSource});
+
+  expect(screen.getByText(/Check your phone's date and time/)).toBeVisible();
+});
+
 it('shows -0.4 °C as 0°', async () => {
   await renderDashboard({scenario: () => ({temp: -0.4, apparentTemp: -0.4})});
 
