@@ -164,5 +164,5 @@ it("reads only the forecasts of the selected location and the widgets' location 
 
   await restartApp(services);
 
-  expect(queryRows.mock.calls.filter(([sql]) => sql.includes('forecastCache'))).toHaveLength(2);
+  expect(queryRows.mock.calls.filter(([sql]) => sql.includes('SELECT * FROM forecastCache'))).toHaveLength(2);
 });
