@@ -81,6 +81,14 @@ fn compute_taps(coordinate: f64, cell_count: usize, wraps_around: bool) -> Taps 
 fn resample_row(field: &Field, row: usize, column_taps: &[Option<Taps>]) -> WeightedRow {
     let cells = &field.values[row * field.grid.column_count..];
     let sum_valid_cells = |taps: &Taps| {
+        let sum: f32 = taps
+            .iter()
+            .map(|&(column, weight)| cells[column] * weight)
+            .sum();
+        // Usually every cell is valid, and the weights then add up to 1.
+        if !sum.is_nan() {
+            return (sum, 1.0);
+        }
         let valid_taps = taps.iter().filter(|(column, _)| !cells[*column].is_nan());
         valid_taps.fold((0.0, 0.0), |(value_sum, weight_sum), &(column, weight)| {
             (value_sum + cells[column] * weight, weight_sum + weight)
