@@ -12,7 +12,13 @@ use tracing_subscriber::EnvFilter;
 pub fn init_logging() {
     let filter = EnvFilter::builder()
         .with_default_directive(LevelFilter::INFO.into())
-        .from_env_lossy();
+        .from_env_lossy()
+        // The scheduler logs a line for each job that is added.
+        .add_directive(
+            "tokio_cron_scheduler=warn"
+                .parse()
+                .expect("the directive is valid"),
+        );
     tracing_subscriber::fmt()
         .with_env_filter(filter)
         .with_ansi(stderr().is_terminal())
