@@ -1,5 +1,8 @@
 const path = require('node:path');
 
+// Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
+
 const {createMetroConfig} = require('../scripts/metroBase.config');
 
 const config = createMetroConfig(__dirname);
