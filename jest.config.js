@@ -1,5 +1,5 @@
 const PACKAGES_TO_TRANSFORM =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|immer|@reduxjs|react-redux|react-error-boundary|color|d3-|internmap|fast-check|pure-rand';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|immer|@reduxjs|react-redux|react-error-boundary|color|d3-|internmap';
 
 const sharedConfig = {
   modulePaths: ['<rootDir>'],

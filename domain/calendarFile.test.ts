@@ -37,8 +37,8 @@ it('keeps separators and line breaks in a value from ending it', () => {
   expect(formatCalendarFile({...EVENT, location})).toContain('\r\nLOCATION:Hut\\; north\\, C:\\\\trail END:VEVENT\r\n');
 });
 
-it('folds any text into lines of at most 75 octets without splitting a character', async () => {
-  await fc.assert(
+it('folds any text into lines of at most 75 octets without splitting a character', () => {
+  fc.assert(
     fc.property(fc.string({unit: fc.constantFrom('a', ',', 'ø', '東', '🏃'), minLength: 80, maxLength: 300}), description =>
       formatCalendarFile({...EVENT, description})
         .split('\r\n')

@@ -40,7 +40,7 @@ it.each([
   expect(scoreHour(createHourInputs(time, overrides), DEFAULT_RULES[activityId])).toBe(expectedScore);
 });
 
-it('gives a whole score from 0 to 100, and at most 20 when a factor fails', async () => {
+it('gives a whole score from 0 to 100, and at most 20 when a factor fails', () => {
   const baseInputs = createHourInputs('2025-06-01T07:00Z');
   const createValues = (min, max) => fc.double({min, max, noNaN: true});
   const overrides = fc.record({
@@ -50,7 +50,7 @@ it('gives a whole score from 0 to 100, and at most 20 when a factor fails', asyn
     uv: fc.option(createValues(0, 15)),
   });
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.constantFrom(...ACTIVITY_IDS), overrides, (activityId, values) => {
       const inputs = {...baseInputs, ...values};
       const score = scoreHour(inputs, DEFAULT_RULES[activityId]);

@@ -88,10 +88,10 @@ describe('windows', () => {
     expect(plans.flatMap(plan => formatRanges(plan, plan.windows))).toEqual(Array(371).fill('07:00–10:00'));
   });
 
-  it('returns only disjoint windows of consecutive, available hours that score at least 70', async () => {
+  it('returns only disjoint windows of consecutive, available hours that score at least 70', () => {
     const rainProbs = fc.array(fc.integer({min: 0, max: 80}), {minLength: 5, maxLength: 40});
 
-    await fc.assert(
+    fc.assert(
       fc.property(fc.constantFrom(...ACTIVITY_IDS), fc.constantFrom(...Object.values(TOWNS)), rainProbs, (activityId, town, values) => {
         const {windows} = createTestPlan(activityId, {town, scenario: ({time}) => ({rainProb: values[(time / HOUR_MS) % values.length]})});
         const hours = windows.flatMap(window => window.hours);

@@ -39,10 +39,10 @@ it.each(UNIT_CHOICES)('returns exactly to every default after a step down and up
   }
 });
 
-it('never makes a rule contradictory', async () => {
+it('never makes a rule contradictory', () => {
   const edits = fc.array(fc.tuple(fc.constantFrom(...BOUND_NAMES), fc.constantFrom(-1, 1), fc.nat(60)), {maxLength: 6});
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.constantFrom(...EDITABLE_RULES), fc.constantFrom(...UNIT_CHOICES), edits, (defaultRule, units, steps) => {
       const editedRule = steps
         .filter(([boundName]) => defaultRule[boundName] !== null)

@@ -80,11 +80,11 @@ describe('getSubscriptionStatus', () => {
     expect(getSubscriptionStatus(MORNING, plan).alternative.date).toBe('2025-06-04');
   });
 
-  it('finds every window valid in the plan that it came from', async () => {
+  it('finds every window valid in the plan that it came from', () => {
     const createValues = max => fc.option(fc.integer({min: 0, max}));
     const hourValues = fc.record({temp: createValues(30), gust: createValues(45), rainProb: createValues(50), cloud: createValues(50)});
 
-    await fc.assert(
+    fc.assert(
       fc.property(fc.constantFrom(...ACTIVITY_IDS), fc.array(hourValues, {minLength: 24, maxLength: 24}), (activityId, hours) => {
         const plan = createTestPlan(activityId, {scenario: ({localHour}) => hours[localHour]});
         return listRemainingWindows(plan).every(window => getSubscriptionStatus(window, plan).window === window);

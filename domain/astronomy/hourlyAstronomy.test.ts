@@ -20,8 +20,8 @@ it('computes an hour of a position once', () => {
   expect(getHourlyAstronomyReader({...LISBON})(time)).toBe(getHourlyAstronomyReader({...LISBON})(time));
 });
 
-it('counts the same golden and blue minutes as sampling every minute', async () => {
-  await fc.assert(
+it('counts the same golden and blue minutes as sampling every minute', () => {
+  fc.assert(
     fc.property(times, positions, (time, position) => {
       const minutes = range(60).filter(minute => Math.abs(computeSunAltitude(time + (minute + 0.5) * MINUTE_MS, position)) <= 6);
       expect(getHourlyAstronomyReader(position)(time).goldenBlueMinutes).toBe(minutes.length);
@@ -30,8 +30,8 @@ it('counts the same golden and blue minutes as sampling every minute', async () 
   );
 });
 
-it('matches the uninterpolated Moon unless it is within 0.05° of the horizon', async () => {
-  await fc.assert(
+it('matches the uninterpolated Moon unless it is within 0.05° of the horizon', () => {
+  fc.assert(
     fc.property(times, positions, (time, position) => {
       const date = new Date(time + 30 * MINUTE_MS);
       const observer = new Observer(position.lat, position.lon, 0);

@@ -7,11 +7,11 @@ import {addDays, getDayRange, getLocalDate} from 'domain/time/localDate';
 
 const KIRITIMATI = {lat: 1.87, lon: -157.43, timezone: 'Pacific/Kiritimati'};
 
-it("finds the sunrise of the local date within 15 s of astronomy-engine's search", async () => {
+it("finds the sunrise of the local date within 15 s of astronomy-engine's search", () => {
   const townArbitrary = fc.constantFrom(TOWNS.lisbon, TOWNS.auckland, TOWNS.kathmandu, KIRITIMATI);
 
-  await fc.assert(
-    fc.asyncProperty(townArbitrary, fc.nat(3650), async (town, dayOffset) => {
+  fc.assert(
+    fc.property(townArbitrary, fc.nat(3650), (town, dayOffset) => {
       const date = addDays('2025-01-01', dayOffset);
       const dayStart = new Date(getDayRange(date, town.timezone).start);
       const expected = SearchRiseSet(Body.Sun, new Observer(town.lat, town.lon, 0), 1, dayStart, 1).date.getTime();

@@ -88,7 +88,7 @@ it('labels the upper line above it and the lower line below it', () => {
   expect(series.map(({labelBox, segments}) => Math.sign(labelBox.y - segments[0][0].y))).toEqual([-1, 1]);
 });
 
-it('keeps every point and label inside the plot', async () => {
+it('keeps every point and label inside the plot', () => {
   const valuesArbitrary = (min, max) =>
     fc.array(fc.option(fc.integer({min: min * 10, max: max * 10}).map(tenths => tenths / 10)), {maxLength: 25});
   const seriesArbitrary = fc.oneof(
@@ -100,8 +100,8 @@ it('keeps every point and label inside the plot', async () => {
     ]),
   );
 
-  await fc.assert(
-    fc.asyncProperty(seriesArbitrary, fc.constantFrom(...Object.values(UNITS_BY_MEASUREMENT_SYSTEM)), async (input, units) => {
+  fc.assert(
+    fc.property(seriesArbitrary, fc.constantFrom(...Object.values(UNITS_BY_MEASUREMENT_SYSTEM)), (input, units) => {
       const {plot, series} = computeGeometry(input, {units});
       for (const {y, height = 0} of series.flatMap(({segments, labelBox}) => (segments.length > 0 ? [...segments.flat(), labelBox] : []))) {
         expect(Math.round(y)).toBeGreaterThanOrEqual(plot.y);

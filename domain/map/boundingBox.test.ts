@@ -19,7 +19,7 @@ it('limits a viewport that is wider than the world', () => {
   expect(expandViewportToGrid({west: -100, south: -85, east: 300, north: 85})).toEqual({west: -180, south: -90, east: 180, north: 90});
 });
 
-it('contains every longitude of the viewport, in any copy of the world', async () => {
+it('contains every longitude of the viewport, in any copy of the world', () => {
   const createRangeArbitrary = (min, max) => fc.integer({min: min * 16, max: max * 16}).map(value => value / 16);
   const property = fc.property(
     createRangeArbitrary(-900, 900),
@@ -33,5 +33,5 @@ it('contains every longitude of the viewport, in any copy of the world', async (
     },
   );
 
-  await fc.assert(property, {seed: 1, numRuns: 500});
+  fc.assert(property, {seed: 1, numRuns: 500});
 });

@@ -18,14 +18,14 @@ it('has each frame of a 15-minute feed once', () => {
   expect(listStepMinutes(createRadarTimeline([-57, -42, -27, -12]))).toEqual([-57, -42, -27, -12]);
 });
 
-it('ends with the newest observation, whatever its delay', async () => {
+it('ends with the newest observation, whatever its delay', () => {
   const property = fc.property(fc.integer({min: -60, max: -1}), fc.integer({min: 1, max: 10}), (newestMinutes, lastGapMinutes) => {
     const earlierMinutes = range(-60, 1, 10).map(minutes => minutes + newestMinutes - lastGapMinutes);
 
     expect(listStepMinutes(createRadarTimeline([...earlierMinutes, newestMinutes])).at(-1)).toBe(newestMinutes);
   });
 
-  await fc.assert(property, {seed: 1});
+  fc.assert(property, {seed: 1});
 });
 
 it.each([

@@ -89,7 +89,7 @@ describe('listIntensitySteps', () => {
     expect(steps.map(step => step.rainRate)).toEqual([5, 5, ...Array(22).fill(2)]);
   });
 
-  it('is wet now exactly when the text says so', async () => {
+  it('is wet now exactly when the text says so', () => {
     const ratesArbitrary = fc.array(fc.constantFrom(null, 0, 0, 0.05, 0.1, 4), {minLength: 25, maxLength: 25});
     const property = fc.property(ratesArbitrary, fc.constantFrom(DRY_FORECAST, WET_FORECAST), (rates, forecast) => {
       const nowcast = createNowcast(OBSERVED_AT, lead => rates[lead / 5]);
@@ -98,6 +98,6 @@ describe('listIntensitySteps', () => {
       expect(isWetStep(currentStep)).toBe(!/^Dry| from /.test(describeOutlook(nowcast, forecast)));
     });
 
-    await fc.assert(property, {seed: 1});
+    fc.assert(property, {seed: 1});
   });
 });

@@ -27,8 +27,8 @@ it.each(['--', '--.- km/h', 'None', 'N/A', '', '-', '3 furlongs', '3', '3,5 km/h
   },
 );
 
-it('gives a finite number or null for any text', async () => {
-  await fc.assert(
+it('gives a finite number or null for any text', () => {
+  fc.assert(
     fc.property(fc.double(), fc.constantFrom(' mph', ' BFT', ' km/h', 'e', ''), (number, unit) => {
       const value = parseSensorValue(`${number}${unit}`, 'speed');
       return value === null || Number.isFinite(value);

@@ -45,8 +45,8 @@ it('drops the fields of other kinds', () => {
   expect(parseForm('local', {mac: 'invalid', apiKey: 'SECRET'}).data).toEqual(STATION_DRAFTS.local);
 });
 
-it('accepts every IPv4 address that is copied from a browser', async () => {
-  await fc.assert(
+it('accepts every IPv4 address that is copied from a browser', () => {
+  fc.assert(
     fc.property(fc.ipV4(), host => parseForm('local', {host: ` http://${host}/ `}).data.host === host),
     {seed: 1},
   );

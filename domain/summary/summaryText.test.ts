@@ -44,14 +44,14 @@ it('does not call the time before the first forecast hour dry', () => {
   expect(findNextRain(forecast, NOW)).toEqual({status: 'unknown'});
 });
 
-it('ends the dry period exactly at the first hour that is wet or has no data', async () => {
+it('ends the dry period exactly at the first hour that is wet or has no data', () => {
   const property = fc.property(fc.integer({min: 1, max: 24}), fc.constantFrom(RAIN, SNOW, LIKELY, MISSING), (dryHourCount, nextHour) => {
     const {start, until} = findNextRain(createForecastWith([...Array(dryHourCount).fill(DRY), nextHour]), NOW);
 
     expect(start ?? until).toBe(CURRENT_HOUR_START + dryHourCount * HOUR_MS);
   });
 
-  await fc.assert(property, {seed: 1, numRuns: 40});
+  fc.assert(property, {seed: 1, numRuns: 40});
 });
 
 it('names strong gusts, very high UV and frost in the given units', () => {

@@ -17,7 +17,7 @@ describe('getDayRange', () => {
     expect(getDayRange('2026-09-06', 'America/Santiago').start).toBe(Date.parse('2026-09-06T01:00-03:00'));
   });
 
-  it('contains every instant that has its local date', async () => {
+  it('contains every instant that has its local date', () => {
     const times = fc.integer({min: Date.parse('2025-01-01'), max: Date.parse('2029-01-01')});
     const timezones = fc.constantFrom(
       'Atlantic/Azores',
@@ -28,7 +28,7 @@ describe('getDayRange', () => {
       'America/Havana',
     );
 
-    await fc.assert(
+    fc.assert(
       fc.property(times, timezones, (time, timezone) => {
         const {start, end} = getDayRange(getLocalDate(time, timezone), timezone);
         expect(start).toBeLessThanOrEqual(time);

@@ -152,13 +152,13 @@ it('ends after 72 hours of a longer forecast with an entry without weather', () 
   expect(createTimeline().at(-1)).toMatchObject({time: Date.parse('2027-04-15T06:00+01:00'), content: {headline: 'No forecast'}});
 });
 
-it('never shows the temperature of another hour', async () => {
+it('never shows the temperature of another hour', () => {
   const start = Date.parse(MONDAY_MORNING);
   const fullForecast = createForecast({now: start, scenario: ({time}) => ({temp: (time / HOUR_MS) % 500})});
   const configuration = {location: LISBON, units: METRIC_UNITS, uses24HourClock: true};
   const durationMs = fc.nat(4 * DAY_MS);
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.subarray(fullForecast.hourly), durationMs, durationMs, (hourly, writeDelayMs, readDelayMs) => {
       const readTime = start + writeDelayMs + readDelayMs;
       const timeline = createWidgetTimeline(configuration, {...fullForecast, hourly}, start + writeDelayMs);

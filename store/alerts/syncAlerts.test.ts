@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import {updateAlertChoices} from 'database/alertSubscriptionRepository';
@@ -155,14 +156,13 @@ describe('registrations', () => {
   it('end with the last choice when a slow request overlaps it', async () => {
     const {pushGateway} = services;
     const register = pushGateway.register.bind(pushGateway);
-    const {promise: slowRequest, resolve: finishSlowRequest} = Promise.withResolvers();
-    jest.spyOn(pushGateway, 'register').mockImplementationOnce((...request) => slowRequest.then(() => register(...request)));
+    jest.spyOn(pushGateway, 'register').mockImplementationOnce((...request) => delay(5000).then(() => register(...request)));
     const firstSync = saveAndSync(lisbon, {lightningKm: 5});
     await jest.advanceTimersByTimeAsync(0);
     const secondSync = saveAndSync(lisbon, {lightningKm: 50});
     await jest.advanceTimersByTimeAsync(0);
 
-    finishSlowRequest();
+    await jest.advanceTimersByTimeAsync(5000);
     await Promise.all([firstSync, secondSync]);
 
     expect(pushGateway.registrations.get(lisbon.id).lightningKm).toBe(50);
