@@ -5,7 +5,6 @@ import {updateSettings} from 'database/settingsRepository';
 import {insertStation, linkStation} from 'database/stationRepository';
 import {createHazard} from 'dev/fakes/fakeHazardSource';
 import {saveLocation} from 'dev/fakes/fakeServices';
-import {DEFAULT_RULES} from 'domain/activities/defaultRules';
 import {getLocationArea} from 'domain/hazards/hazardReport';
 import {activitiesApi} from 'store/activitiesApi';
 import {backupApi} from 'store/backup/backupApi';
@@ -17,6 +16,7 @@ import {hazardsApi} from 'store/hazardsApi';
 import {settingsApi} from 'store/settingsApi';
 import {pollStations} from 'store/stations/stationPolling';
 import {stationsApi} from 'store/stations/stationsApi';
+import {CUSTOMIZED_ACTIVITY} from 'tests/support/activityPlans';
 import {createTestReading, createTestStation, STATION_ID} from 'tests/support/stations';
 import {createTestServices} from 'tests/support/testServices';
 
@@ -129,14 +129,6 @@ describe('station history', () => {
 });
 
 describe.each(['{', '"text"'])('a JSON column of user data that holds %s', json => {
-  const ACTIVITY = {
-    id: 'drone',
-    isEnabled: false,
-    rules: [{...DEFAULT_RULES.drone[0], limitMax: 45}],
-    availability: {weekdays: [{startHour: 17, endHour: 22}], weekends: []},
-    minWindowHours: 2,
-  };
-
   it('resets only that setting', async () => {
     await updateSettings(services.database, {preferredProviderId: 'ifs'});
 
@@ -168,11 +160,11 @@ describe.each(['{', '"text"'])('a JSON column of user data that holds %s', json 
     ['rules', []],
     ['availability', null],
   ])("resets only an activity's %s", async (columnName, expectedValue) => {
-    await saveActivity(services.database, ACTIVITY);
+    await saveActivity(services.database, CUSTOMIZED_ACTIVITY);
 
     await runStatement(`UPDATE activity SET ${columnName} = '${json}'`);
 
-    expect(await callEndpoint(activitiesApi.endpoints.listActivities)).toEqual([{...ACTIVITY, [columnName]: expectedValue}]);
+    expect(await callEndpoint(activitiesApi.endpoints.listActivities)).toEqual([{...CUSTOMIZED_ACTIVITY, [columnName]: expectedValue}]);
   });
 
   it('still exports a backup that can be imported', async () => {

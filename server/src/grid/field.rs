@@ -80,11 +80,9 @@ impl Field {
 }
 
 #[cfg(test)]
-mod tests {
-    use super::*;
-
+impl Field {
     /// One row on the equator, with cells at 0, 90, 180 and 270 degrees east.
-    fn create_field(values: [f32; 4]) -> Field {
+    pub(crate) fn from_equator_values(values: [f32; 4]) -> Self {
         let grid = LatLonGrid {
             north: 0.0,
             west: 0.0,
@@ -93,11 +91,16 @@ mod tests {
             row_count: 1,
             column_count: 4,
         };
-        Field {
+        Self {
             grid,
             values: values.into(),
         }
     }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
 
     fn sample_longitude(field: &Field, lon: f64) -> Option<f32> {
         field.sample_position(Position::new(0.0, lon).unwrap())
@@ -106,7 +109,7 @@ mod tests {
     #[test]
     fn interpolates_between_the_last_and_first_columns() {
         assert_eq!(
-            sample_longitude(&create_field([10.0, 0.0, 0.0, 20.0]), -45.0),
+            sample_longitude(&Field::from_equator_values([10.0, 0.0, 0.0, 20.0]), -45.0),
             Some(15.0)
         );
     }
@@ -114,7 +117,7 @@ mod tests {
     #[test]
     fn ignores_a_missing_neighbour() {
         assert_eq!(
-            sample_longitude(&create_field([2.0, f32::NAN, 0.0, 0.0]), 22.5),
+            sample_longitude(&Field::from_equator_values([2.0, f32::NAN, 0.0, 0.0]), 22.5),
             Some(2.0)
         );
     }
@@ -122,14 +125,14 @@ mod tests {
     #[test]
     fn has_no_value_in_a_missing_cell() {
         assert_eq!(
-            sample_longitude(&create_field([2.0, f32::NAN, 0.0, 0.0]), 60.0),
+            sample_longitude(&Field::from_equator_values([2.0, f32::NAN, 0.0, 0.0]), 60.0),
             None
         );
     }
 
     #[test]
     fn crops_across_the_first_column() {
-        let field = create_field([1.0, 2.0, 3.0, 4.0]);
+        let field = Field::from_equator_values([1.0, 2.0, 3.0, 4.0]);
         let window = field.grid.find_window("-1,0,1,0".parse().unwrap()).unwrap();
 
         assert_eq!(field.crop_to_window(window).values, [4.0, 1.0, 2.0]);

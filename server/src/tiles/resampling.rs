@@ -114,27 +114,10 @@ fn add_scaled(sums: &mut [f32], values: &[f32], factor: f32) {
 mod tests {
     use super::*;
     use crate::coordinates::Position;
-    use crate::grid::LatLonGrid;
 
-    /// One row on the equator, with cells at 0, 90, 180 and 270 degrees east.
     fn sample_longitude(values: [f32; 4], lon: f64) -> f32 {
-        let grid = LatLonGrid {
-            north: 0.0,
-            west: 0.0,
-            lat_spacing: 90.0,
-            lon_spacing: 90.0,
-            row_count: 1,
-            column_count: 4,
-        };
         let viewport = Viewport::from_position(Position::new(0.0, lon).unwrap());
-        resample_field(
-            &Field {
-                grid,
-                values: values.into(),
-            },
-            &viewport,
-        )
-        .get(0, 0)
+        resample_field(&Field::from_equator_values(values), &viewport).get(0, 0)
     }
 
     #[test]

@@ -1,5 +1,5 @@
 use clearspell_grib_writer::ECMWF_CENTRE;
-use clearspell_grib_writer::Period::{Instant, Maximum, Mean, Sum};
+use clearspell_grib_writer::Period::{self, Instant, Maximum, Mean, Sum};
 use clearspell_grib_writer::parameters::*;
 use serde_json::json;
 use sqlx::MySqlPool;
@@ -7,8 +7,14 @@ use sqlx::MySqlPool;
 use super::{
     RUN_AT, RunBuilder, create_app_with_run, get_forecast, get_hour_count, get_hourly_values,
 };
+use crate::support::TestApp;
 
 const NOON: &str = "2026-06-21T12:00:00Z";
+
+async fn create_app_with_precipitation(pool: MySqlPool, totals: &[(Period, f64)]) -> TestApp {
+    let run = RunBuilder::new(RUN_AT).add_fields(GFS_PRECIPITATION, totals.iter().copied());
+    create_app_with_run(pool, run).await
+}
 
 #[sqlx::test]
 async fn converts_gfs_fields_to_api_units(pool: MySqlPool) {
@@ -133,11 +139,7 @@ async fn rain_from_14_to_15_shows_at_14(pool: MySqlPool) {
 #[sqlx::test]
 async fn spreads_an_accumulation_over_its_actual_interval(pool: MySqlPool) {
     let totals = [(Sum(0, 1), 3.0), (Sum(0, 4), 6.0)];
-    let app = create_app_with_run(
-        pool,
-        RunBuilder::new(RUN_AT).add_fields(GFS_PRECIPITATION, totals),
-    )
-    .await;
+    let app = create_app_with_precipitation(pool, &totals).await;
 
     assert_eq!(
         get_hourly_values(&app, "precipitation").await,
@@ -167,11 +169,7 @@ async fn overlapping_and_duplicate_accumulations_count_once(pool: MySqlPool) {
 #[sqlx::test]
 async fn packing_error_gives_no_negative_precipitation(pool: MySqlPool) {
     let totals = [(Sum(0, 1), 2.0), (Sum(0, 2), 1.95)];
-    let app = create_app_with_run(
-        pool,
-        RunBuilder::new(RUN_AT).add_fields(GFS_PRECIPITATION, totals),
-    )
-    .await;
+    let app = create_app_with_precipitation(pool, &totals).await;
 
     assert_eq!(
         get_hourly_values(&app, "precipitation").await,
@@ -182,11 +180,7 @@ async fn packing_error_gives_no_negative_precipitation(pool: MySqlPool) {
 #[sqlx::test]
 async fn hour_between_accumulation_windows_is_not_dry(pool: MySqlPool) {
     let totals = [(Sum(0, 1), 0.0), (Sum(2, 3), 0.0)];
-    let app = create_app_with_run(
-        pool,
-        RunBuilder::new(RUN_AT).add_fields(GFS_PRECIPITATION, totals),
-    )
-    .await;
+    let app = create_app_with_precipitation(pool, &totals).await;
 
     assert_eq!(
         get_hourly_values(&app, "rainProb").await,
