@@ -18,3 +18,7 @@ it('does not select the clear scene for a missing condition', () => {
 it('has a full Moon during the lunar eclipse of 2025-03-14', () => {
   expect(selectScene(0, Date.parse('2025-03-14T06:55:00Z'), {lat: 40.71, lon: -74.01}).moon.phaseAngle).toBeCloseTo(180, 1);
 });
+
+it('has no Moon by day', () => {
+  expect(selectScene(0, Date.parse('2026-06-01T12:00:00Z'), TOWNS.lisbon).moon).toBeUndefined();
+});
